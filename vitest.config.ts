@@ -1,0 +1,11 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{src,server,dev,modules,plugins,test}/**/*.test.ts'],
+    exclude: ['**/node_modules/**', 'test/{lab,native,phone}/**'],
+    setupFiles: ['test/setup.ts'],
+    testTimeout: process.env.FUZZ_SECONDS ? 0 : 30_000,
+    hookTimeout: 120_000,
+  },
+});

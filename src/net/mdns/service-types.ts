@@ -1,0 +1,47 @@
+// The Expo config reads this file for NSBonjourServices, so it must stay free of imports.
+
+/** The DNS-SD service types that a scan always asks for, each with its name for the user. */
+export const SERVICE_LABELS: Readonly<Record<string, string>> = {
+  '_adisk._tcp': 'Time Machine',
+  '_afpovertcp._tcp': 'Apple file sharing',
+  '_airplay._tcp': 'AirPlay',
+  '_airport._tcp': 'AirPort',
+  '_amzn-wplay._tcp': 'Fire TV',
+  '_androidtvremote2._tcp': 'Android TV remote',
+  '_apple-mobdev2._tcp': 'Apple Wi-Fi sync',
+  '_axis-video._tcp': 'Axis video',
+  '_companion-link._tcp': 'Apple Continuity',
+  '_daap._tcp': 'Music sharing',
+  '_device-info._tcp': 'Device info',
+  '_esphomelib._tcp': 'ESPHome',
+  '_ftp._tcp': 'FTP',
+  '_googlecast._tcp': 'Google Cast',
+  '_hap._tcp': 'HomeKit',
+  '_home-assistant._tcp': 'Home Assistant',
+  '_http._tcp': 'Web page',
+  '_https._tcp': 'Secure web page',
+  '_hue._tcp': 'Philips Hue',
+  '_ipp._tcp': 'Printing (IPP)',
+  '_ipps._tcp': 'Printing (IPPS)',
+  '_matter._tcp': 'Matter',
+  '_meshcop._udp': 'Thread border router',
+  '_mqtt._tcp': 'MQTT',
+  '_nfs._tcp': 'NFS file sharing',
+  '_pdl-datastream._tcp': 'Printing (raw)',
+  '_printer._tcp': 'Printing (LPD)',
+  '_raop._tcp': 'AirPlay audio',
+  '_rfb._tcp': 'Screen sharing',
+  '_rtsp._tcp': 'Video stream',
+  '_scanner._tcp': 'Scanning',
+  '_sftp-ssh._tcp': 'SFTP',
+  '_shelly._tcp': 'Shelly',
+  '_smb._tcp': 'Windows file sharing',
+  '_sonos._tcp': 'Sonos',
+  '_spotify-connect._tcp': 'Spotify Connect',
+  '_ssh._tcp': 'SSH',
+  '_uscan._tcp': 'Scanning (AirScan)',
+  '_workstation._tcp': 'Workstation',
+};
+
+/** iOS lets an app browse only the types that its Info.plist declares. */
+export const SERVICE_TYPES: readonly string[] = Object.keys(SERVICE_LABELS);

@@ -1,8 +1,7 @@
 import { constants } from 'node:os';
 
-import { Lab } from './runtime/lab';
 import { PrerequisiteError } from './runtime/prerequisites';
-import { describePhone, describeRouter } from './topology/home';
+import { ALL_PARTS, startLab } from './start-lab';
 
 const USAGE = 'Usage: npm run lab -- [--minimal] COMMAND [ARGUMENT]...';
 const FORWARDED_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP', 'SIGQUIT', 'SIGWINCH'] as const;
@@ -17,7 +16,7 @@ async function runOnPhone(args: string[]): Promise<number> {
     return 2;
   }
 
-  const lab = await Lab.start([describePhone(24, 'datagram'), describeRouter(24)]);
+  const lab = await startLab({ parts: isMinimal ? [] : ALL_PARTS });
   try {
     const child = lab.spawn('phone', command, { inheritStdio: true });
     for (const signal of FORWARDED_SIGNALS) process.on(signal, () => child.kill(signal));

@@ -65,12 +65,12 @@ export class LabProcess {
   }
 
   /** Resolves when `isSatisfied` returns true, and rejects if the process exits first. */
-  async waitFor(isSatisfied: () => boolean, description: string): Promise<void> {
+  async waitFor(isSatisfied: () => boolean | Promise<boolean>, description: string): Promise<void> {
     await waitUntil(
       () => this.isClosed || isSatisfied(),
       () => `${description}. stderr: ${this.stderr}`,
     );
-    if (!isSatisfied()) {
+    if (!(await isSatisfied())) {
       throw new Error(`The process exited before ${description}. stderr: ${this.stderr}`);
     }
   }

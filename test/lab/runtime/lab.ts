@@ -3,6 +3,7 @@ import type { ExecResult, LabProcess } from './lab-process';
 import { PrerequisiteError, requirePrograms } from './prerequisites';
 import { getRunDirectory, getSwitchPortName, provisionHosts } from './provision';
 import { Sandbox, type SpawnOptions } from './sandbox';
+import { waitUntil } from './wait-until';
 
 /** An argument vector, or a string for `sh -c`. */
 export type Command = string | readonly string[];
@@ -64,9 +65,7 @@ export class Lab {
     ];
     if (hostName === SWITCH) return this.sandbox.spawn(argv, options);
 
-    const host = this.hosts.find(({ name }) => name === hostName);
-    if (!host) throw new Error(`This lab has no host named ${hostName}`);
-    const env = { ...host.environment, ...options.env };
+    const env = { ...this.getHost(hostName).environment, ...options.env };
     return this.sandbox.spawn(['on-host', hostName, ...argv], { ...options, env });
   }
 
@@ -86,9 +85,23 @@ export class Lab {
     return stdout;
   }
 
+  /** Repeats `command` until it exits with code 0. */
+  waitForSuccess(hostName: string, command: string): Promise<void> {
+    return waitUntil(
+      async () => (await this.exec(hostName, command)).exitCode === 0,
+      () => `"${command}" to succeed on ${hostName}`,
+    );
+  }
+
   /** Converts a path relative to a host's /run to one that the caller can read and write. */
   resolveRunPath(hostName: string, relativePath: string): string {
     return this.sandbox.resolvePath(`${getRunDirectory(hostName)}/${relativePath}`);
+  }
+
+  getHost(hostName: string): HostSpec {
+    const host = this.hosts.find(({ name }) => name === hostName);
+    if (!host) throw new Error(`This lab has no host named ${hostName}`);
+    return host;
   }
 
   getSwitchPortName(hostName: string, interfaceName: string): string {

@@ -2,7 +2,7 @@
 # Usage, inside a lab: on-host HOST COMMAND [ARGUMENT]...
 # Runs COMMAND in HOST's network namespace, with HOST's name, /run, /sys and resolver files.
 exec nsenter --net="/run/lab/netns/$1" unshare --mount --uts sh -ec '
-  mount -n --all --fstab "/run/lab/hosts/$1/fstab"
+  . "/run/lab/hosts/$1/mounts.sh"
   mount -n --rbind "/run/lab/hosts/$1/run" /run
   mount -n -t sysfs "sysfs-$1" /sys
   # With systemd-resolved, /etc/resolv.conf is a symbolic link into /run.

@@ -10,6 +10,7 @@ const SERVICE_EXIT_MARKER = 'lab: service exited';
 const DEFAULT_SYSCTLS = {
   'net.ipv6.conf.*.accept_dad': '0',
   'net.ipv6.conf.*.router_solicitations': '0',
+  'net.ipv6.conf.*.keep_addr_on_down': '1',
   'net.ipv4.icmp_ratemask': '0',
   'net.ipv6.icmp.ratelimit': '0',
 };
@@ -102,14 +103,14 @@ function writeHostFiles(sandbox: Sandbox, host: HostSpec): void {
   host.services?.forEach((_service, index) => sandbox.writeFile(getLogPath(host, index), ''));
 
   const mounts = { '/etc/hosts': 'hosts', '/etc/nsswitch.conf': 'nsswitch.conf', ...host.mounts };
-  const fstabLines = [
-    `/run/lab ${runDirectory}/lab none rbind,X-mount.mkdir`,
-    `/run/postgresql ${runDirectory}/postgresql none bind,X-mount.mkdir`,
+  const mountCommands = [
+    `mount -n --rbind -o X-mount.mkdir /run/lab ${runDirectory}/lab`,
+    `mount -n --bind -o X-mount.mkdir /run/postgresql ${runDirectory}/postgresql`,
     ...Object.entries(mounts).map(
-      ([target, source]) => `${runDirectory}/${source} ${target} none bind`,
+      ([target, source]) => `mount -n --bind ${runDirectory}/${source} ${target}`,
     ),
   ];
-  sandbox.writeFile(`/run/lab/hosts/${host.name}/fstab`, `${fstabLines.join('\n')}\n`);
+  sandbox.writeFile(`/run/lab/hosts/${host.name}/mounts.sh`, mountCommands.join('\n'));
 }
 
 function renderServiceCommands(host: HostSpec): string[] {

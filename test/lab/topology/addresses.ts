@@ -13,6 +13,8 @@ export const ADDRESSES = {
   web: { ipv4: '198.51.100.80', ipv6: '2001:db8:100::80' },
   backend: { ipv4: '198.51.100.10', ipv6: '2001:db8:100::10' },
   blackhole: { ipv4: '198.51.100.99', ipv6: '2001:db8:100::99' },
+  /** Exists only in DNS. */
+  mail: { ipv4: '198.51.100.25', ipv6: '2001:db8:100::25' },
   serverGateway: { ipv4: '198.51.100.1', ipv6: '2001:db8:100::1' },
 } as const satisfies Record<string, DualStackAddress>;
 

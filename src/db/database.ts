@@ -53,6 +53,7 @@ export function createDatabase(connection: SqlConnection): Database {
   return drizzle(
     (sql, params: SqlValue[], method) =>
       runExclusively(() => executeQuery({ sql, params, method })),
-    (queries) => runExclusively(() => runInTransaction(connection, () => executeBatch(queries))),
+    (queries: Query[]) =>
+      runExclusively(() => runInTransaction(connection, () => executeBatch(queries))),
   );
 }

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { Icon } from './icon';
+
+export function ProgressBar({
+  fraction,
+  label,
+}: {
+  fraction: number;
+  label: string;
+}): ReactElement {
+  const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <View style={[styles.fill, { width: `${percent}%` }]} />
+    </View>
+  );
+}
+
+export function Spinner({ label }: { label: string }): ReactElement {
+  const { theme } = useUnistyles();
+  if (useReducedMotion()) return <Icon icon="clock" color="accent" />;
+  return <ActivityIndicator aria-label={label} color={theme.colors.accent} />;
+}
+
+const styles = StyleSheet.create((theme) => ({
+  track: {
+    height: 8,
+    overflow: 'hidden',
+    borderRadius: theme.radius.pill,
+    backgroundColor: theme.colors.accentSoft,
+  },
+  fill: { height: '100%', borderRadius: theme.radius.pill, backgroundColor: theme.colors.accent },
+}));

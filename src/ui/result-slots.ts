@@ -1,0 +1,17 @@
+import { createContext, type ReactNode } from 'react';
+
+export interface ListSlot<Item> {
+  items: readonly Item[];
+  getKey(item: Item): string;
+  renderItem(item: Item): ReactNode;
+  footer?: ReactNode;
+}
+
+/** Lets a result's view place content in the `ResultLayout` around it. */
+export interface ResultSlots {
+  setList: (list: ListSlot<unknown> | null) => void;
+  /** Null when there is no room for a side pane. */
+  setDetail: ((detail: ReactNode) => void) | null;
+}
+
+export const ResultSlotsContext = createContext<ResultSlots | null>(null);

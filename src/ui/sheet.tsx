@@ -1,0 +1,113 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { StyleSheet } from 'react-native-unistyles';
+import { IconButton } from './button';
+import { Row } from './layout';
+import { Text } from './text';
+import { ToastHost } from './toast';
+import { useWindowLayout } from './use-window-layout';
+
+interface PanelProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A title, a Close button and scrolling content: the inside of a sheet or a side pane. */
+export function Panel({ title, onClose, children }: PanelProps): ReactElement {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+      <View style={styles.panel}>
+        <Row justify="space-between">
+          <Text variant="title" role="heading" aria-level={2}>
+            {title}
+          </Text>
+          <IconButton label="Close" icon="x" variant="secondary" onPress={onClose} />
+        </Row>
+        {children}
+      </View>
+    </ScrollView>
+  );
+}
+
+export interface SheetProps extends PanelProps {
+  isOpen: boolean;
+  /** Called on iOS once the sheet has left the screen. */
+  onDismiss?: () => void;
+}
+
+/** A bottom sheet on a phone, and a centered dialog on a wide window. */
+export function Sheet({ isOpen, onDismiss, ...panelProps }: SheetProps): ReactElement {
+  const { isWide } = useWindowLayout();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={panelProps.title}
+      visible={isOpen}
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={panelProps.onClose}
+      onDismiss={onDismiss}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.overlay, isWide && styles.centeredOverlay]}
+      >
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={panelProps.onClose}
+          style={styles.backdrop}
+        />
+        <View
+          onAccessibilityEscape={panelProps.onClose}
+          style={[styles.sheet, isWide && styles.dialog]}
+        >
+          <Panel {...panelProps} />
+        </View>
+      </KeyboardAvoidingView>
+      {isOpen && <ToastHost />}
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create((theme, runtime) => ({
+  panel: {
+    gap: theme.space.md,
+    padding: theme.space.lg,
+    paddingBottom: runtime.insets.bottom + theme.space.lg,
+  },
+  overlay: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingTop: runtime.insets.top + theme.space.xl,
+  },
+  centeredOverlay: { justifyContent: 'center' },
+  backdrop: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    backgroundColor: theme.colors.scrim,
+  },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 520,
+    overflow: 'hidden',
+    borderTopLeftRadius: theme.radius.card,
+    borderTopRightRadius: theme.radius.card,
+    backgroundColor: theme.colors.background,
+  },
+  dialog: {
+    marginBottom: theme.space.xl,
+    borderBottomLeftRadius: theme.radius.card,
+    borderBottomRightRadius: theme.radius.card,
+  },
+}));

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import type { Tone } from '../text/tone';
+import { Card } from './card';
+import { Text } from './text';
+import { Touchable } from './touchable';
+import { useValueActions } from './value-actions';
+
+export interface Stat {
+  label: string;
+  value: string;
+  unit?: string;
+  /** A word that rates the figure, such as the result of `rateLatency`. */
+  rating?: { tone: Tone; label: string };
+}
+
+function StatCell({ stat, columnCount }: { stat: Stat; columnCount: number }): ReactElement {
+  const { copyText } = useValueActions();
+  const valueText = stat.unit === undefined ? stat.value : `${stat.value} ${stat.unit}`;
+  const ratingText = stat.rating ? `, ${stat.rating.label}` : '';
+  return (
+    <Touchable
+      label={`${stat.label}: ${valueText}${ratingText}`}
+      accessibilityHint="Copies the value"
+      onPress={() => copyText(valueText)}
+      style={styles.cell(columnCount)}
+    >
+      <Text variant="caption" color="muted">
+        {stat.label}
+      </Text>
+      <Text variant="figure">
+        {stat.value}
+        {stat.unit !== undefined && <Text variant="label" color="muted">{` ${stat.unit}`}</Text>}
+      </Text>
+      {stat.rating && (
+        <Text variant="label" color={stat.rating.tone}>
+          {stat.rating.label}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+/** A card of headline figures. Cells that do not fit their column wrap to the next line. */
+export function StatGrid({ stats }: { stats: Stat[] }): ReactElement {
+  const columnCount = stats.length === 2 || stats.length === 4 ? 2 : 3;
+  return (
+    <Card>
+      <View style={styles.grid}>
+        {stats.map((stat) => (
+          <StatCell key={stat.label} stat={stat} columnCount={columnCount} />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: theme.space.lg },
+  cell: (columnCount: number) => ({
+    minWidth: `${Math.floor(100 / columnCount)}%`,
+    paddingRight: theme.space.sm,
+  }),
+}));

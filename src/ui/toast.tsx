@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { StyleSheet } from 'react-native-unistyles';
+import { Icon, TONE_ICONS } from './icon';
+import { Text } from './text';
+
+const TOAST_DURATION_MS = 2500;
+const ERROR_TOAST_DURATION_MS = 6000;
+/** Clears the tab bar. */
+const TOAST_BOTTOM_OFFSET = 76;
+
+export function showToast(message: string): void {
+  Toast.show({ type: 'success', text1: message, visibilityTime: TOAST_DURATION_MS });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showErrorToast(message: string): void {
+  Toast.show({ type: 'error', text1: message, visibilityTime: ERROR_TOAST_DURATION_MS });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** Awaits a write and shows a toast if it fails. Resolves to whether it succeeded. */
+export async function saveOrShowError(write: Promise<unknown>): Promise<boolean> {
+  try {
+    await write;
+    return true;
+  } catch {
+    showErrorToast('Could not save the change. Free up some storage and try again.');
+    return false;
+  }
+}
+
+function ToastBody({ tone, message }: { tone: 'good' | 'bad'; message?: string }): ReactElement {
+  return (
+    <View role="status" style={styles.toast}>
+      <Icon icon={TONE_ICONS[tone]} color={tone} />
+      <Text variant="strong">{message}</Text>
+    </View>
+  );
+}
+
+// The library keeps a hidden toast mounted, where a screen reader would still find it.
+const TOAST_CONFIG: ToastConfig = {
+  success: ({ text1, isVisible }) => isVisible && <ToastBody tone="good" message={text1} />,
+  error: ({ text1, isVisible }) => isVisible && <ToastBody tone="bad" message={text1} />,
+};
+
+/** Mounted at the root and inside each modal, which is drawn above the root. */
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={insets.bottom + TOAST_BOTTOM_OFFSET}
+    />
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.space.sm,
+    maxWidth: '90%',
+    paddingHorizontal: theme.space.lg,
+    paddingVertical: theme.space.md,
+    borderWidth: 1,
+    borderColor: theme.colors.border,
+    borderRadius: theme.radius.card,
+    backgroundColor: theme.colors.surface,
+    boxShadow: '0 6px 24px rgba(0, 0, 0, 0.22)',
+  },
+}));

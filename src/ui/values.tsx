@@ -1,0 +1,142 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { MISSING_VALUE } from '../text/numbers';
+import { Button } from './button';
+import { Column, Row } from './layout';
+import { MenuSheet, type MenuItem } from './menu-sheet';
+import { Text, type TextVariant } from './text';
+import { Touchable, type TouchableProps } from './touchable';
+import { useValueActions } from './value-actions';
+
+type ValueTouchableProps = Pick<TouchableProps, 'label' | 'style' | 'children'> & { value: string };
+
+/** Copies `value` when its children are tapped. */
+export function CopyTouchable({ value, ...props }: ValueTouchableProps): ReactElement {
+  const { copyText } = useValueActions();
+  return (
+    <Touchable {...props} accessibilityHint="Copies the value" onPress={() => copyText(value)} />
+  );
+}
+
+/** Offers to copy the host in `value`, or open it in another tool, when its children are tapped. */
+export function HostTouchable({ value, ...props }: ValueTouchableProps): ReactElement {
+  const { copyText, listHostActions } = useValueActions();
+  const [menu, setMenu] = useState<{ host: string; items: MenuItem[]; isOpen: boolean } | null>(
+    null,
+  );
+
+  function openMenu(): void {
+    const copyItem: MenuItem = { label: 'Copy', icon: 'copy', onPress: () => copyText(value) };
+    setMenu({ host: value, items: [copyItem, ...listHostActions(value)], isOpen: true });
+  }
+
+  return (
+    <>
+      <Touchable
+        {...props}
+        accessibilityHint="Copies it or opens it in another tool"
+        onPress={openMenu}
+      />
+      {menu && (
+        <MenuSheet
+          title={menu.host}
+          items={menu.items}
+          isOpen={menu.isOpen}
+          onClose={() => setMenu({ ...menu, isOpen: false })}
+        />
+      )}
+    </>
+  );
+}
+
+export function HostValue({
+  host,
+  variant = 'mono',
+}: {
+  host: string;
+  variant?: TextVariant;
+}): ReactElement {
+  return (
+    <HostTouchable value={host} label={host} style={styles.inlineValue}>
+      <Text variant={variant} color="accent">
+        {host}
+      </Text>
+    </HostTouchable>
+  );
+}
+
+interface ValueRowProps {
+  label: string;
+  value: string | null;
+  /** `host` opens the host menu. The others copy. */
+  kind?: 'text' | 'mono' | 'host';
+  /** Shown after the value, such as a `Badge`. */
+  accessory?: ReactNode;
+  /** What a screen reader says for `accessory`. */
+  accessoryLabel?: string;
+}
+
+/** A label and its value, side by side or, when they do not fit, on two lines. */
+export function ValueRow({
+  label,
+  value,
+  kind = 'text',
+  accessory,
+  accessoryLabel,
+}: ValueRowProps): ReactElement {
+  const content = (
+    <>
+      <Text color="muted">{label}</Text>
+      <Row isWrapping>
+        <Text
+          variant={kind === 'text' ? 'body' : 'mono'}
+          color={kind === 'host' && value !== null ? 'accent' : 'text'}
+        >
+          {value ?? MISSING_VALUE}
+        </Text>
+        {accessory}
+      </Row>
+    </>
+  );
+  if (value === null) return <View style={styles.row}>{content}</View>;
+  const RowTouchable = kind === 'host' ? HostTouchable : CopyTouchable;
+  const spokenValue = accessoryLabel === undefined ? value : `${value}, ${accessoryLabel}`;
+  return (
+    <RowTouchable value={value} label={`${label}: ${spokenValue}`} style={styles.row}>
+      {content}
+    </RowTouchable>
+  );
+}
+
+/** Raw multi-line text with a Copy button. */
+export function CodeBlock({ text }: { text: string }): ReactElement {
+  const { copyText } = useValueActions();
+  return (
+    <Column gap="sm">
+      <View style={styles.code}>
+        <Text variant="monoSmall" selectable>
+          {text}
+        </Text>
+      </View>
+      <Button label="Copy text" icon="copy" variant="secondary" onPress={() => copyText(text)} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  inlineValue: { flexShrink: 1, justifyContent: 'center' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: theme.space.lg,
+    paddingVertical: theme.space.md,
+  },
+  code: {
+    padding: theme.space.md,
+    borderRadius: theme.radius.field,
+    backgroundColor: theme.colors.surfaceMuted,
+  },
+}));

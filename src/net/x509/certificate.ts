@@ -30,6 +30,8 @@ export const certificateFieldsSchema = v.object({
   key: publicKeySchema,
   signatureAlgorithm: v.string(),
   serialNumber: v.string(),
+  /** Where the issuer's certificate is published. Apple's systems fetch it when it is not sent. */
+  issuerUrl: v.nullable(v.string()),
   isCa: v.boolean(),
   subjectKeyId: v.nullable(v.string()),
   authorityKeyId: v.nullable(v.string()),

@@ -1,7 +1,7 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { AsnConvert } from '@peculiar/asn1-schema';
 import * as x509 from '@peculiar/asn1-x509';
-import { fromBER, Integer, ObjectIdentifier, Sequence } from 'asn1js';
+import { BaseStringBlock, fromBER, Integer, ObjectIdentifier, Sequence } from 'asn1js';
 import { Buffer } from 'buffer';
 import * as v from 'valibot';
 import { sanitizeLine } from '../../text/strings';
@@ -69,6 +69,11 @@ function escapeIa5String(text: string): string {
   return sanitizeLine(escapedText, MAX_NAME_TEXT_LENGTH);
 }
 
+function formatOtherName({ typeId, value }: x509.OtherName): string {
+  const { result } = fromBER(value);
+  return `${typeId}::${result instanceof BaseStringBlock ? result.getValue() : formatHexPairs(value)}`;
+}
+
 function convertGeneralName(name: x509.GeneralName): SubjectAltName {
   if (name.dNSName !== undefined) return { type: 'dns', value: escapeIa5String(name.dNSName) };
   if (name.iPAddress !== undefined) return { type: 'ip', value: sanitizeLine(name.iPAddress) };
@@ -78,7 +83,9 @@ function convertGeneralName(name: x509.GeneralName): SubjectAltName {
   }
   if (name.directoryName) return { type: 'directory', value: convertName(name.directoryName).text };
   if (name.registeredID) return { type: 'registered-id', value: sanitizeLine(name.registeredID) };
-  return { type: 'other', value: sanitizeLine(name.otherName?.typeId ?? 'unsupported') };
+  if (name.otherName)
+    return { type: 'other', value: sanitizeLine(formatOtherName(name.otherName)) };
+  return { type: 'other', value: name.ediPartyName ? 'EDI party name' : 'X.400 address' };
 }
 
 /** The modulus of an RSA key and the prime of DSA parameters both come first in their sequence. */
@@ -118,6 +125,19 @@ function parseExtension<Value>(
   }
 }
 
+function findIssuerUrl(tbs: x509.TBSCertificate): string | null {
+  const descriptions = parseExtension(
+    tbs,
+    x509.id_pe_authorityInfoAccess,
+    x509.AuthorityInfoAccessSyntax,
+  );
+  const description = descriptions?.find(
+    ({ accessMethod }) => accessMethod === x509.id_ad_caIssuers,
+  );
+  const url = description?.accessLocation.uniformResourceIdentifier;
+  return url ? escapeIa5String(url) : null;
+}
+
 function formatTime(time: x509.Time): string {
   return time
     .getTime()
@@ -151,6 +171,7 @@ function parseFields(der: Uint8Array): CertificateFields {
     key: convertPublicKey(tbs.subjectPublicKeyInfo),
     signatureAlgorithm: SIGNATURE_ALGORITHMS[signatureOid] ?? sanitizeLine(signatureOid),
     serialNumber: formatHexPairs(serialBytes.subarray(0, MAX_SERIAL_BYTES)),
+    issuerUrl: findIssuerUrl(tbs),
     isCa: constraints?.cA ?? false,
     subjectKeyId: subjectKeyId ? formatHexPairs(subjectKeyId.buffer) : null,
     authorityKeyId: authorityKeyId ? formatHexPairs(authorityKeyId.buffer) : null,

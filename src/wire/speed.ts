@@ -4,8 +4,11 @@ import * as v from 'valibot';
 export const LATENCY_PATH = '/v1/speed/latency';
 /** GET with `?bytes=N` answers with exactly N incompressible bytes. */
 export const DOWNLOAD_PATH = '/v1/speed/download';
-/** POST with a Content-Length answers with an upload receipt. */
+/** POST with a Content-Length answers 204 with `RECEIVED_BYTES_HEADER`. */
 export const UPLOAD_PATH = '/v1/speed/upload';
+
+/** How many bytes of an upload arrived. It is a header because proxies re-encode bodies. */
+export const RECEIVED_BYTES_HEADER = 'received-bytes';
 
 export const PAYLOAD_CONTENT_TYPE = 'application/octet-stream';
 
@@ -21,9 +24,3 @@ export const downloadQuerySchema = v.object({
     v.maxValue(MAX_PAYLOAD_BYTES),
   ),
 });
-
-export const uploadReceiptSchema = v.object({
-  receivedBytes: v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(MAX_PAYLOAD_BYTES)),
-});
-
-export type UploadReceipt = v.InferOutput<typeof uploadReceiptSchema>;

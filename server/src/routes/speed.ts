@@ -5,14 +5,17 @@ import {
   LATENCY_PATH,
   MAX_PAYLOAD_BYTES,
   PAYLOAD_CONTENT_TYPE,
+  RECEIVED_BYTES_HEADER,
   UPLOAD_PATH,
-  type UploadReceipt,
 } from '../../../src/wire/speed';
 import { ApiError, parseRequest } from '../api-error';
 import { HOUR_MS } from '../budgets/budgets';
 import type { ServerContext } from '../context';
 import { ignoreDatabaseOutage } from '../db/database';
 import { countStreamBytes, createPayloadStream } from '../speed/payload';
+
+/** The least that a payload costs, so that the byte budget also bounds the request rate. */
+const MIN_CHARGE_BYTES = 50_000;
 
 function getUploadLength(request: FastifyRequest): number {
   const contentLength = request.headers['content-length'];
@@ -29,7 +32,8 @@ export function registerSpeedRoutes(app: FastifyInstance, context: ServerContext
   const budget = { name: 'speed', limit: context.settings.speedBytesPerHour, windowMs: HOUR_MS };
 
   async function chargeBytes(request: FastifyRequest, byteCount: number): Promise<void> {
-    await context.budgets.charge(request, budget, byteCount).catch(ignoreDatabaseOutage);
+    const amount = Math.max(byteCount, MIN_CHARGE_BYTES);
+    await context.budgets.charge(request, budget, amount).catch(ignoreDatabaseOutage);
   }
 
   app.get(LATENCY_PATH, (_request, reply) => {
@@ -55,9 +59,10 @@ export function registerSpeedRoutes(app: FastifyInstance, context: ServerContext
     scope.addContentTypeParser('*', (_request, _body, done) => done(null));
     // Without this header Node would drain the body of a refused upload, outside any budget.
     scope.addHook('onError', async (_request, reply) => void reply.header('connection', 'close'));
-    scope.post(UPLOAD_PATH, async (request): Promise<UploadReceipt> => {
+    scope.post(UPLOAD_PATH, async (request, reply) => {
       await chargeBytes(request, getUploadLength(request));
-      return { receivedBytes: await countStreamBytes(request.raw) };
+      const receivedBytes = await countStreamBytes(request.raw);
+      return reply.code(204).header(RECEIVED_BYTES_HEADER, receivedBytes).send();
     });
   });
 }

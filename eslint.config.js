@@ -67,7 +67,10 @@ export default defineConfig([
   },
   {
     files: ['**/*.{ts,tsx}'],
-    rules: Object.assign({}, ...typescriptEslint.configs.strict.map((config) => config.rules)),
+    rules: {
+      ...Object.assign({}, ...typescriptEslint.configs.strict.map((config) => config.rules)),
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    },
   },
   {
     files: ['**/*.{ts,tsx}'],

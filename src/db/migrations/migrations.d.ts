@@ -1,0 +1,4 @@
+import type { MigrationBundle } from '../migrate';
+
+declare const bundle: MigrationBundle;
+export default bundle;

@@ -10,7 +10,7 @@ export interface CorpusSet<Value = unknown, Expected = Value> {
   /** Runs the product's parser, and returns its output in the shape of `expected.json`'s values. */
   parseSample(bytes: Uint8Array, fileName: string): Value | Promise<Value>;
   /** Returns one line for each field that differs. */
-  findMismatches(actual: Value, expected: Expected): string[];
+  findMismatches(actual: Value, expected: Expected, bytes: Uint8Array): string[];
 }
 
 export function describeMismatch(field: string, actual: unknown, expected: unknown): string {

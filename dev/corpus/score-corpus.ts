@@ -28,8 +28,9 @@ async function checkSample(
 ): Promise<SampleResult> {
   const fileName = path.basename(filePath);
   try {
-    const value = await corpusSet.parseSample(new Uint8Array(await readFile(filePath)), fileName);
-    return { fileName, value, mismatches: corpusSet.findMismatches(value, expected) };
+    const bytes = new Uint8Array(await readFile(filePath));
+    const value = await corpusSet.parseSample(bytes, fileName);
+    return { fileName, value, mismatches: corpusSet.findMismatches(value, expected, bytes) };
   } catch (error) {
     return { fileName, value: null, mismatches: [`threw ${String(error)}`] };
   }

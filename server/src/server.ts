@@ -10,7 +10,9 @@ import { createLoggingOptions, type LogStream } from './logging';
 import { registerEchoRoutes } from './routes/echo';
 import { registerHealthRoutes } from './routes/health';
 import { registerSpeedRoutes } from './routes/speed';
+import { registerWhoisRoutes } from './routes/whois';
 import type { Settings } from './settings';
+import type { RegistryNetwork } from './whois/transport/registry-network';
 
 /** Resolves to the same directory from `src/server.ts` and from the bundle `dist/main.js`. */
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
@@ -27,6 +29,7 @@ const SHUTDOWN_TIMEOUT_MS = 8000;
 export interface ServerDependencies {
   now?: () => number;
   logStream?: LogStream;
+  registryNetwork?: RegistryNetwork;
 }
 
 export interface RunningServer {
@@ -59,6 +62,7 @@ export async function startServer(
   registerHealthRoutes(app, context);
   registerEchoRoutes(app);
   registerSpeedRoutes(app, context);
+  registerWhoisRoutes(app, context, dependencies.registryNetwork);
 
   async function close(): Promise<void> {
     const timer = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);

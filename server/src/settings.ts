@@ -2,6 +2,7 @@ import { isIP } from 'node:net';
 import ipaddr from 'ipaddr.js';
 import * as v from 'valibot';
 import { createIntegerSchema, parseEnvironment, type Environment } from './environment';
+import { parseWhoisSettings, type WhoisSettings } from './whois/settings';
 
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
 const MIN_SECRET_LENGTH = 32;
@@ -16,6 +17,7 @@ export interface Settings {
   budgetSecret: string | null;
   speedBytesPerHour: number;
   logLevel: (typeof LOG_LEVELS)[number];
+  whois: WhoisSettings;
 }
 
 function isProxyRange(text: string): boolean {
@@ -62,5 +64,6 @@ export function parseSettings(environment: Environment): Settings {
     budgetSecret: variables.BUDGET_SECRET ?? null,
     speedBytesPerHour: variables.SPEED_MEGABYTES_PER_HOUR * 1e6,
     logLevel: variables.LOG_LEVEL,
+    whois: parseWhoisSettings(environment),
   };
 }

@@ -138,7 +138,7 @@ export function judgeChain(evidence: ChainEvidence): Verdicts {
 export function summarizeVerdicts({ trust, name, dates }: Verdicts): string {
   const failedVerdicts = [trust, name, dates].filter(({ tone }) => tone === 'bad');
   if (failedVerdicts.length === 0 && dates.status === 'unknown') {
-    return 'Trusted, but the certificate could not be read';
+    return trust.label;
   }
   return (failedVerdicts.length > 0 ? failedVerdicts : [trust, dates])
     .map(({ label }, index) => (index === 0 ? label : label.toLowerCase()))

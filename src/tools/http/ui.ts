@@ -1,0 +1,2 @@
+export { HttpForm as Form } from './form';
+export { HttpView as ResultView } from './view';

@@ -1,0 +1,2 @@
+export { TlsForm as Form } from './form';
+export { TlsView as ResultView } from './view';

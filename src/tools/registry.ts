@@ -1,7 +1,8 @@
 import type { AnyTool } from '../runs/tool';
+import { tlsTool } from './tls/tool';
 
 /** Every tool, in display order within its group. */
-export const TOOLS: readonly AnyTool[] = [];
+export const TOOLS: readonly AnyTool[] = [tlsTool];
 
 export function findTool(id: string): AnyTool | undefined {
   return TOOLS.find((tool) => tool.id === id);

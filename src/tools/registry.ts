@@ -1,8 +1,9 @@
 import type { AnyTool } from '../runs/tool';
+import { httpTool } from './http/tool';
 import { tlsTool } from './tls/tool';
 
 /** Every tool, in display order within its group. */
-export const TOOLS: readonly AnyTool[] = [tlsTool];
+export const TOOLS: readonly AnyTool[] = [tlsTool, httpTool];
 
 export function findTool(id: string): AnyTool | undefined {
   return TOOLS.find((tool) => tool.id === id);

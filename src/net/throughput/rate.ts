@@ -6,11 +6,12 @@ export interface ByteSample {
 
 /** TCP's slow start, and any burst that the provider allows, fall in this share of a transfer. */
 const WARM_UP_FRACTION = 1 / 3;
+const MIN_WARM_SAMPLE_COUNT = 3;
 /** The figure is steady once it has stayed within the tolerance for this long. */
 const STEADY_WINDOW_MS = 1000;
 const STEADY_TOLERANCE = 0.01;
 
-export function convertToMbps(bytesPerMs: number): number {
+function convertToMbps(bytesPerMs: number): number {
   return (bytesPerMs * 8) / 1000;
 }
 
@@ -19,7 +20,7 @@ function calculateMean(values: number[]): number {
 }
 
 /**
- * The least-squares slope of bytes over time, or null below two distinct times. Uploads are
+ * The least-squares slope of bytes over time, or null when no bytes moved. Uploads are
  * confirmed a payload at a time, and those steps would bias a slope between two end points.
  */
 export function calculateMbps(samples: readonly ByteSample[]): number | null {
@@ -29,7 +30,7 @@ export function calculateMbps(samples: readonly ByteSample[]): number | null {
   const covariance = calculateMean(
     samples.map((sample) => (sample.elapsedMs - meanMs) * (sample.byteCount - meanBytes)),
   );
-  return variance > 0 ? convertToMbps(covariance / variance) : null;
+  return covariance > 0 ? convertToMbps(covariance / variance) : null;
 }
 
 export function discardWarmUp<Sample extends { elapsedMs: number }>(
@@ -41,7 +42,8 @@ export function discardWarmUp<Sample extends { elapsedMs: number }>(
 
 /** The rate after the warm-up or, for a transfer too short to have one, over all of it. */
 export function estimateMbps(samples: readonly ByteSample[]): number | null {
-  return calculateMbps(discardWarmUp(samples)) ?? calculateMbps(samples);
+  const warmSamples = discardWarmUp(samples);
+  return calculateMbps(warmSamples.length >= MIN_WARM_SAMPLE_COUNT ? warmSamples : samples);
 }
 
 export interface RateEstimate {

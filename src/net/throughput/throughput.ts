@@ -83,7 +83,7 @@ export async function measureThroughput(
   }
 
   const measurement = takeMeasurement();
-  if (!measurement.mbps) {
+  if (measurement.mbps === null) {
     throw new BackendError('unreachable', `No ${direction} bytes were confirmed after the warm-up`);
   }
   return { ...measurement, mbps: measurement.mbps };

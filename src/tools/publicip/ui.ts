@@ -1,0 +1,1 @@
+export { PublicIpView as ResultView } from './view';

@@ -1,0 +1,1 @@
+export { SpeedView as ResultView } from './view';

@@ -1,0 +1,2 @@
+export { WhoisForm as Form } from './form';
+export { WhoisView as ResultView } from './view';

@@ -24,6 +24,7 @@ const REQUEST_TIMEOUT_MS = 120_000;
 const MAX_JSON_BODY_BYTES = 128 * 1024;
 /** Shorter than the ten seconds that container runtimes allow before SIGKILL. */
 const SHUTDOWN_TIMEOUT_MS = 8000;
+const SHUTDOWN_POLL_INTERVAL_MS = 50;
 
 /** The server's links to the outside. Each defaults to the real one. */
 export interface ServerDependencies {
@@ -65,9 +66,15 @@ export async function startServer(
   registerWhoisRoutes(app, context, dependencies.registryNetwork);
 
   async function close(): Promise<void> {
-    const timer = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+    // Node closes only the connections that are idle now, not those whose response ends later.
+    const idleTimer = setInterval(
+      () => app.server.closeIdleConnections(),
+      SHUTDOWN_POLL_INTERVAL_MS,
+    );
+    const deadlineTimer = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
     await app.close();
-    clearTimeout(timer);
+    clearInterval(idleTimer);
+    clearTimeout(deadlineTimer);
   }
 
   try {

@@ -102,9 +102,8 @@ export class WhoisService {
   }
 
   async #tryPort43(lookup: LookupContext, subject: Subject): Promise<WhoisResponse> {
-    const rootQuery = getRootQuery(subject);
-    const referral = await this.#rootReferrals.getOrLoad(rootQuery, () =>
-      fetchRootReferral(lookup, rootQuery),
+    const referral = await this.#rootReferrals.getOrLoad(getRootQuery(subject), () =>
+      fetchRootReferral(lookup, subject),
     );
     if (referral === null) return createFailure('unreachable');
     if (referral.host === null) return createFailure('no-registry');

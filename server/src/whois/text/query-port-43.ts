@@ -31,16 +31,17 @@ export function getRootQuery(subject: Subject): string {
   return subject.type === 'domain' ? subject.name.replace(/^.*\./, '') : subject.name;
 }
 
-/** Returns null when the root server gave no answer. */
+/** Returns null when the root server gave no usable answer. */
 export async function fetchRootReferral(
   context: LookupContext,
-  rootQuery: string,
+  subject: Subject,
 ): Promise<RootReferral | null> {
   const { rootHost: host, rootPort: port } = context.settings;
-  const text = await sendQuery(context, { host, port, isConfigured: true }, rootQuery);
-  if (!text) return null;
-  const { outcome, referral } = parseDomainText(text);
-  return outcome === 'rate-limited' || outcome === 'unavailable' ? null : { host: referral };
+  const text = await sendQuery(context, { host, port, isConfigured: true }, getRootQuery(subject));
+  const parseText = subject.type === 'domain' ? parseDomainText : parseNetworkText;
+  const { outcome, referral } = parseText(text ?? '');
+  const isUsable = referral !== null || outcome === 'registered' || outcome === 'not-registered';
+  return isUsable ? { host: referral } : null;
 }
 
 function parseReply(text: string, subject: Subject): ParsedText {

@@ -1,6 +1,7 @@
 // One import for each icon: the package's index would put all of them in the bundle.
 import Activity from 'lucide-react-native/icons/activity';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
@@ -63,6 +64,7 @@ import X from 'lucide-react-native/icons/x';
 export const ICONS = {
   activity: Activity,
   'arrow-down': ArrowDown,
+  'arrow-left': ArrowLeft,
   'arrow-left-right': ArrowLeftRight,
   'arrow-right': ArrowRight,
   'arrow-up': ArrowUp,

@@ -1,19 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Row } from './layout';
 import { Text } from './text';
 
-interface ScreenProps {
-  /** Whether a navigation bar above the screen already clears the status bar. */
-  hasNavigationBar?: boolean;
-  children: ReactNode;
-}
-
-/** The root of a screen: the ground color and the safe area. */
-export function Screen({ hasNavigationBar, children }: ScreenProps): ReactElement {
+/** The root of a screen: the ground color, the safe area and room for the keyboard. */
+export function Screen({ children }: { children: ReactNode }): ReactElement {
   return (
-    <View style={[styles.screen, !hasNavigationBar && styles.belowStatusBar]}>{children}</View>
+    <View role="main" style={styles.screen}>
+      <KeyboardAvoidingView behavior="padding" style={styles.content}>
+        {children}
+      </KeyboardAvoidingView>
+    </View>
   );
 }
 
@@ -52,11 +50,12 @@ export function ScreenTitle({
 const styles = StyleSheet.create((theme, runtime) => ({
   screen: {
     flex: 1,
+    paddingTop: runtime.insets.top,
     paddingLeft: runtime.insets.left,
     paddingRight: runtime.insets.right,
     backgroundColor: theme.colors.background,
   },
-  belowStatusBar: { paddingTop: runtime.insets.top },
+  content: { flex: 1 },
   column: (maxWidth: number) => ({
     alignSelf: 'center',
     width: '100%',

@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
+import { Banner } from './banner';
 import { IconButton } from './button';
 import { Row } from './layout';
 import { Text } from './text';
@@ -33,24 +34,42 @@ export function Panel({ title, onClose, children }: PanelProps): ReactElement {
 
 export interface SheetProps extends PanelProps {
   isOpen: boolean;
+  /** Makes the sheet ask before it closes. */
+  hasUnsavedChanges?: boolean;
   /** Called on iOS once the sheet has left the screen. */
   onDismiss?: () => void;
 }
 
 /** A bottom sheet on a phone, and a centered dialog on a wide window. */
-export function Sheet({ isOpen, onDismiss, ...panelProps }: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  isOpen,
+  hasUnsavedChanges,
+  onClose,
+  onDismiss,
+  children,
+}: SheetProps): ReactElement {
   const { isWide } = useWindowLayout();
   const isMotionReduced = useReducedMotion();
+  const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
+
+  function closeSheet(): void {
+    setIsAskingToDiscard(false);
+    onClose();
+  }
+
+  const requestClose = hasUnsavedChanges ? (): void => setIsAskingToDiscard(true) : closeSheet;
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={panelProps.title}
+      aria-label={title}
       visible={isOpen}
       animationType={isMotionReduced ? 'none' : 'fade'}
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={panelProps.onClose}
+      onRequestClose={requestClose}
       onDismiss={onDismiss}
     >
       <KeyboardAvoidingView
@@ -60,14 +79,20 @@ export function Sheet({ isOpen, onDismiss, ...panelProps }: SheetProps): ReactEl
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={panelProps.onClose}
+          onPress={requestClose}
           style={styles.backdrop}
         />
-        <View
-          onAccessibilityEscape={panelProps.onClose}
-          style={[styles.sheet, isWide && styles.dialog]}
-        >
-          <Panel {...panelProps} />
+        <View onAccessibilityEscape={requestClose} style={[styles.sheet, isWide && styles.dialog]}>
+          <Panel title={title} onClose={requestClose}>
+            {hasUnsavedChanges && isAskingToDiscard && (
+              <Banner
+                tone="warning"
+                title="Leave without saving?"
+                action={{ label: 'Discard changes', onPress: closeSheet }}
+              />
+            )}
+            {children}
+          </Panel>
         </View>
       </KeyboardAvoidingView>
       {isOpen && <ToastHost />}

@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+import { IconButton } from '../../ui/button';
+import { Row } from '../../ui/layout';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { leaveScreen } from '../navigation';
+
+/** A screen above the tabs. It draws its own title bar, because the system's does not scale text. */
+export function StackScreen({
+  title,
+  children,
+}: {
+  title: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <Screen>
+      <Row gap="md" style={styles.titleBar}>
+        <IconButton label="Back" icon="arrow-left" variant="secondary" onPress={leaveScreen} />
+        <Text variant="title" role="heading">
+          {title}
+        </Text>
+      </Row>
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  titleBar: { paddingHorizontal: theme.space.lg, paddingVertical: theme.space.sm },
+}));

@@ -1,0 +1,46 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import type { AnyTool } from '../../runs/tool';
+import { findTool } from '../../tools/registry';
+import { ResultLayout } from '../../ui/result-layout';
+import { useWindowLayout } from '../../ui/use-window-layout';
+import { useToolUi } from '../result/use-tool-ui';
+import { NotFoundScreen } from '../shell/not-found-screen';
+import { StackScreen } from '../shell/stack-screen';
+import { useApp } from '../use-app';
+import { pickLinkValues } from './link-values';
+import { SessionResult } from './session-result';
+import { ToolForm } from './tool-form';
+
+function ToolContent({ tool }: { tool: AnyTool }): ReactElement | null {
+  const session = useApp().getSession(tool);
+  const query = useLocalSearchParams();
+  const ui = useToolUi(tool);
+  const { width } = useWindowLayout();
+
+  // A link may fill in the form. It never starts a run.
+  const prefillFromLink = useEffectEvent(() => {
+    const values = pickLinkValues(query, ['target', ...Object.keys(session.values)]);
+    if (values) void session.prefill(values);
+  });
+  const queryKey = JSON.stringify(query);
+  useEffect(() => prefillFromLink(), [queryKey]);
+
+  if (!ui) return null;
+  return (
+    <ResultLayout width={width} form={<ToolForm session={session} ui={ui} />}>
+      <SessionResult session={session} ui={ui} />
+    </ResultLayout>
+  );
+}
+
+export function ToolScreen(): ReactElement {
+  const { toolId } = useLocalSearchParams<{ toolId: string }>();
+  const tool = findTool(toolId);
+  if (!tool) return <NotFoundScreen />;
+  return (
+    <StackScreen title={tool.title}>
+      <ToolContent key={tool.id} tool={tool} />
+    </StackScreen>
+  );
+}

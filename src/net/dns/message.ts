@@ -23,6 +23,7 @@ const FLAG_MASKS = [
   ['tc', TRUNCATED_RESPONSE],
   ['rd', RECURSION_DESIRED],
   ['ra', RECURSION_AVAILABLE],
+  ['z', 0x0040],
   ['ad', AUTHENTIC_DATA],
   ['cd', CHECKING_DISABLED],
 ] as const;

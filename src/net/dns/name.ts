@@ -87,3 +87,8 @@ export function formatAbsoluteName(name: string): string {
   const labels = encodeLabels(name).map((label) => escapeBytes(label, '."();\\@$'));
   return `${labels.join('.').replaceAll(' ', escapeByte(0x20))}.`;
 }
+
+/** Formats a name for display: ASCII only, so that it hides nothing, and with no trailing dot. */
+export function formatName(name: string): string {
+  return formatAbsoluteName(name).slice(0, -1) || ROOT_NAME;
+}

@@ -1,3 +1,4 @@
+import { sanitizeLine } from '../../text/strings';
 import { convertBytesToIp } from '../address';
 import { decodeUtf8, escapeBytes, formatAbsoluteName } from './name';
 import { formatQuotedString, readOpaqueData } from './opaque-data';
@@ -89,7 +90,7 @@ export function readRecordData(type: string, reader: MessageReader): RecordData 
 }
 
 /** Formats a record's data as zone files and dig do. The text is printable ASCII. */
-export function formatRecordData(data: RecordData): string {
+export function formatRecordData(data: RecordData, formatName = formatAbsoluteName): string {
   switch (data.type) {
     case 'A':
     case 'AAAA':
@@ -98,14 +99,14 @@ export function formatRecordData(data: RecordData): string {
     case 'DNAME':
     case 'NS':
     case 'PTR':
-      return formatAbsoluteName(data.target);
+      return formatName(data.target);
     case 'MX':
-      return `${data.priority} ${formatAbsoluteName(data.target)}`;
+      return `${data.priority} ${formatName(data.target)}`;
     case 'SRV':
-      return `${data.priority} ${data.weight} ${data.port} ${formatAbsoluteName(data.target)}`;
+      return `${data.priority} ${data.weight} ${data.port} ${formatName(data.target)}`;
     case 'HTTPS':
     case 'SVCB':
-      return [data.priority, formatAbsoluteName(data.target), ...data.parameters].join(' ');
+      return [data.priority, formatName(data.target), ...data.parameters].join(' ');
     case 'TXT':
     case 'HINFO':
       return data.strings.map(formatQuotedString).join(' ');
@@ -113,8 +114,8 @@ export function formatRecordData(data: RecordData): string {
       return `${data.flags} ${data.tag} ${formatQuotedString(data.value)}`;
     case 'SOA':
       return [
-        formatAbsoluteName(data.primaryServer),
-        formatAbsoluteName(data.mailbox),
+        formatName(data.primaryServer),
+        formatName(data.mailbox),
         data.serial,
         data.refreshSeconds,
         data.retrySeconds,
@@ -126,7 +127,14 @@ export function formatRecordData(data: RecordData): string {
   }
 }
 
-/** Joins a TXT record's strings with nothing between. A character may span two strings. */
+/**
+ * Joins a TXT record's strings with nothing between. Text that is not valid UTF-8, or that holds
+ * control characters, is shown with \DDD escapes so that no byte is hidden.
+ */
 export function joinTxtStrings(strings: readonly Uint8Array[]): string {
-  return decodeUtf8(Uint8Array.from(strings.flatMap((bytes) => [...bytes])));
+  const bytes = Uint8Array.from(strings.flatMap((string) => [...string]));
+  const text = decodeUtf8(bytes);
+  const isPrintable =
+    !text.includes('\ufffd') && sanitizeLine(`"${text}"`, Infinity) === `"${text}"`;
+  return isPrintable ? text : escapeBytes(bytes, '\\');
 }

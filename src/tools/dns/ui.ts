@@ -1,0 +1,2 @@
+export { DnsForm as Form } from './form';
+export { DnsView as ResultView } from './view';

@@ -1,0 +1,1 @@
+export { NetinfoView as ResultView } from './view';

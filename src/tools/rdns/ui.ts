@@ -1,0 +1,2 @@
+export { RdnsForm as Form } from './form';
+export { RdnsView as ResultView } from './view';

@@ -1,0 +1,2 @@
+export { SubnetForm as Form } from './form';
+export { SubnetView as ResultView } from './view';

@@ -1,0 +1,2 @@
+export { WolForm as Form } from './form';
+export { WolView as ResultView } from './view';

@@ -1,4 +1,5 @@
 import type { AnyTool } from '../runs/tool';
+import { dnsTool } from './dns/tool';
 import { httpTool } from './http/tool';
 import { publicipTool } from './publicip/tool';
 import { speedTool } from './speed/tool';
@@ -6,7 +7,14 @@ import { tlsTool } from './tls/tool';
 import { whoisTool } from './whois/tool';
 
 /** Every tool, in display order within its group. */
-export const TOOLS: readonly AnyTool[] = [publicipTool, speedTool, whoisTool, tlsTool, httpTool];
+export const TOOLS: readonly AnyTool[] = [
+  publicipTool,
+  speedTool,
+  dnsTool,
+  whoisTool,
+  tlsTool,
+  httpTool,
+];
 
 export function findTool(id: string): AnyTool | undefined {
   return TOOLS.find((tool) => tool.id === id);

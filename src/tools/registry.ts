@@ -2,6 +2,7 @@ import type { AnyTool } from '../runs/tool';
 import { dnsTool } from './dns/tool';
 import { httpTool } from './http/tool';
 import { publicipTool } from './publicip/tool';
+import { rdnsTool } from './rdns/tool';
 import { speedTool } from './speed/tool';
 import { tlsTool } from './tls/tool';
 import { whoisTool } from './whois/tool';
@@ -11,6 +12,7 @@ export const TOOLS: readonly AnyTool[] = [
   publicipTool,
   speedTool,
   dnsTool,
+  rdnsTool,
   whoisTool,
   tlsTool,
   httpTool,

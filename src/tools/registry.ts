@@ -1,6 +1,7 @@
 import type { AnyTool } from '../runs/tool';
 import { dnsTool } from './dns/tool';
 import { httpTool } from './http/tool';
+import { netinfoTool } from './netinfo/tool';
 import { publicipTool } from './publicip/tool';
 import { rdnsTool } from './rdns/tool';
 import { speedTool } from './speed/tool';
@@ -9,6 +10,7 @@ import { whoisTool } from './whois/tool';
 
 /** Every tool, in display order within its group. */
 export const TOOLS: readonly AnyTool[] = [
+  netinfoTool,
   publicipTool,
   speedTool,
   dnsTool,

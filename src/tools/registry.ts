@@ -5,6 +5,7 @@ import { netinfoTool } from './netinfo/tool';
 import { publicipTool } from './publicip/tool';
 import { rdnsTool } from './rdns/tool';
 import { speedTool } from './speed/tool';
+import { subnetTool } from './subnet/tool';
 import { tlsTool } from './tls/tool';
 import { whoisTool } from './whois/tool';
 
@@ -18,6 +19,7 @@ export const TOOLS: readonly AnyTool[] = [
   whoisTool,
   tlsTool,
   httpTool,
+  subnetTool,
 ];
 
 export function findTool(id: string): AnyTool | undefined {

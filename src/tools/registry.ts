@@ -8,6 +8,7 @@ import { speedTool } from './speed/tool';
 import { subnetTool } from './subnet/tool';
 import { tlsTool } from './tls/tool';
 import { whoisTool } from './whois/tool';
+import { wolTool } from './wol/tool';
 
 /** Every tool, in display order within its group. */
 export const TOOLS: readonly AnyTool[] = [
@@ -20,6 +21,7 @@ export const TOOLS: readonly AnyTool[] = [
   tlsTool,
   httpTool,
   subnetTool,
+  wolTool,
 ];
 
 export function findTool(id: string): AnyTool | undefined {

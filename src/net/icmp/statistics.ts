@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import type { Tone } from '../../text/tone';
 
 /** Running statistics of constant size. A probe that is still in flight is not counted. */
 export const rttStatisticsSchema = v.object({
@@ -71,4 +72,18 @@ export function calculateMedian(values: readonly (number | null)[]): number | nu
   const lower = sorted[Math.ceil(sorted.length / 2) - 1];
   const upper = sorted[Math.floor(sorted.length / 2)];
   return lower === undefined || upper === undefined ? null : (lower + upper) / 2;
+}
+
+export function countSamples({ answeredCount, lostCount }: RttStatistics): number {
+  return answeredCount + lostCount;
+}
+
+/** Calls and games degrade audibly above this loss. */
+const HIGH_LOSS_PERCENT = 5;
+
+export function rateLoss(lossPercent: number | null): { tone: Tone; label: string } {
+  if (lossPercent === null || lossPercent === 0) return { tone: 'good', label: 'None' };
+  return lossPercent > HIGH_LOSS_PERCENT
+    ? { tone: 'bad', label: 'High' }
+    : { tone: 'warning', label: 'Some' };
 }

@@ -1,0 +1,130 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Line, Path } from 'react-native-svg';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { LineChart, type LineChartProps } from 'react-native-wagmi-charts';
+import { formatCount } from '../../text/numbers';
+import { Icon } from '../../ui/icon';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { createChartModel, describeChart, type ChartModel, type ChartPoint } from './chart-model';
+import type { PingSample } from './result';
+
+const PLOT_HEIGHT = 160;
+/** Half the height of an axis label, so that the outer grid lines meet the labels' centers. */
+const PLOT_GUTTER = 9;
+/** wagmi-charts reserves this much of its height for cursor labels, which this chart lacks. */
+const CURSOR_LABEL_HEIGHT = 40;
+const BASELINE_Y = PLOT_HEIGHT - PLOT_GUTTER;
+const CROSS_RADIUS = 3;
+
+/** A linear d3 curve with a gap before each point that is not connected. */
+function createGapCurve(points: ChartPoint[]): LineChartProps['shape'] {
+  return (path) => {
+    let pointIndex = 0;
+    return {
+      areaStart: () => undefined,
+      areaEnd: () => undefined,
+      lineStart: () => (pointIndex = 0),
+      lineEnd: () => undefined,
+      point(x, y) {
+        if (!points[pointIndex]?.isConnected) path.moveTo(x, y);
+        // After a move this segment has no length, and its round cap draws an isolated sample.
+        path.lineTo(x, y);
+        pointIndex += 1;
+      },
+    };
+  };
+}
+
+interface LayerProps {
+  model: ChartModel;
+  width: number;
+}
+
+/** The grid, and a tinted column with a cross for each lost sample. */
+function BackgroundLayer({ model, width }: LayerProps): ReactElement {
+  const { colors } = useUnistyles().theme;
+  const [minSeq, maxSeq] = model.seqDomain;
+  const slotWidth = width / (maxSeq - minSeq);
+  const lostXs = model.lostSeqs.map((seq) => (seq - minSeq) * slotWidth);
+  const columns = lostXs.map((x) => `M${x},${PLOT_GUTTER}V${BASELINE_Y}`);
+  const crosses = lostXs.map((x) => {
+    const [left, right] = [x - CROSS_RADIUS, x + CROSS_RADIUS];
+    const [top, bottom] = [PLOT_GUTTER - CROSS_RADIUS, PLOT_GUTTER + CROSS_RADIUS];
+    return `M${left},${top}L${right},${bottom}M${left},${bottom}L${right},${top}`;
+  });
+  return (
+    <Svg width={width} height={PLOT_HEIGHT}>
+      <Path d={columns.join('')} stroke={colors.badSoft} strokeWidth={slotWidth} />
+      {[PLOT_GUTTER, PLOT_HEIGHT / 2, BASELINE_Y].map((y) => (
+        <Line key={y} x1={0} x2={width} y1={y} y2={y} stroke={colors.border} />
+      ))}
+      <Path d={crosses.join('')} stroke={colors.bad} strokeWidth={1.5} strokeLinecap="round" />
+    </Svg>
+  );
+}
+
+function LineLayer({ model, width }: LayerProps): ReactElement {
+  const { colors } = useUnistyles().theme;
+  return (
+    <LineChart.Provider
+      data={model.points.map(({ seq, rttMs }) => ({ timestamp: seq, value: rttMs }))}
+      xDomain={model.seqDomain}
+      yRange={{ min: 0, max: model.axisLimitMs }}
+    >
+      <LineChart
+        absolute
+        width={width}
+        height={PLOT_HEIGHT + CURSOR_LABEL_HEIGHT}
+        yGutter={PLOT_GUTTER}
+        shape={createGapCurve(model.points)}
+      >
+        <LineChart.Path
+          color={colors.accent}
+          width={2.5}
+          showInactivePath={false}
+          pathProps={{
+            isTransitionEnabled: false,
+            strokeLinecap: 'round',
+            strokeLinejoin: 'round',
+          }}
+        />
+      </LineChart>
+    </LineChart.Provider>
+  );
+}
+
+export function PingChart({ samples }: { samples: PingSample[] }): ReactElement {
+  const [width, setWidth] = useState(0);
+  const model = useMemo(() => createChartModel(samples), [samples]);
+  return (
+    <Column gap="sm" accessible role="img" aria-label={describeChart(samples)}>
+      <Row align="stretch">
+        <View style={styles.axis}>
+          {[model.axisLimitMs, model.axisLimitMs / 2, 0].map((valueMs) => (
+            <Text key={valueMs} variant="caption" color="muted">{`${valueMs} ms`}</Text>
+          ))}
+        </View>
+        <View style={styles.plot} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+          {width > 0 && <BackgroundLayer model={model} width={width} />}
+          {width > 0 && model.points.length > 0 && <LineLayer model={model} width={width} />}
+        </View>
+      </Row>
+      <Row justify="space-between" isWrapping>
+        <Text variant="caption" color="muted">{`Last ${formatCount(samples.length, 'ping')}`}</Text>
+        {model.lostSeqs.length > 0 && (
+          <Row gap="xs">
+            <Icon icon="x" color="bad" size={14} />
+            <Text variant="label" color="bad">{`${model.lostSeqs.length} lost`}</Text>
+          </Row>
+        )}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  axis: { alignItems: 'flex-end', justifyContent: 'space-between' },
+  plot: { flex: 1, height: PLOT_HEIGHT, overflow: 'hidden' },
+});

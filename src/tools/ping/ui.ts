@@ -1,0 +1,2 @@
+export { PingForm as Form } from './form';
+export { PingView as ResultView } from './view';

@@ -1,0 +1,2 @@
+export { PortForm as Form } from './form';
+export { PortView as ResultView } from './view';

@@ -1,0 +1,2 @@
+export { TraceForm as Form } from './form';
+export { TraceView as ResultView } from './view';

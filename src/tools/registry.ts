@@ -2,6 +2,7 @@ import type { AnyTool } from '../runs/tool';
 import { dnsTool } from './dns/tool';
 import { httpTool } from './http/tool';
 import { netinfoTool } from './netinfo/tool';
+import { portTool } from './port/tool';
 import { publicipTool } from './publicip/tool';
 import { rdnsTool } from './rdns/tool';
 import { speedTool } from './speed/tool';
@@ -12,6 +13,7 @@ import { wolTool } from './wol/tool';
 
 /** Every tool, in display order within its group. */
 export const TOOLS: readonly AnyTool[] = [
+  portTool,
   netinfoTool,
   publicipTool,
   speedTool,

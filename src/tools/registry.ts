@@ -2,6 +2,7 @@ import type { AnyTool } from '../runs/tool';
 import { dnsTool } from './dns/tool';
 import { httpTool } from './http/tool';
 import { netinfoTool } from './netinfo/tool';
+import { pingTool } from './ping/tool';
 import { portTool } from './port/tool';
 import { publicipTool } from './publicip/tool';
 import { rdnsTool } from './rdns/tool';
@@ -16,6 +17,7 @@ export const TOOLS: readonly AnyTool[] = [
   portTool,
   netinfoTool,
   publicipTool,
+  pingTool,
   speedTool,
   dnsTool,
   rdnsTool,

@@ -9,6 +9,7 @@ import { rdnsTool } from './rdns/tool';
 import { speedTool } from './speed/tool';
 import { subnetTool } from './subnet/tool';
 import { tlsTool } from './tls/tool';
+import { traceTool } from './trace/tool';
 import { whoisTool } from './whois/tool';
 import { wolTool } from './wol/tool';
 
@@ -18,6 +19,7 @@ export const TOOLS: readonly AnyTool[] = [
   netinfoTool,
   publicipTool,
   pingTool,
+  traceTool,
   speedTool,
   dnsTool,
   rdnsTool,

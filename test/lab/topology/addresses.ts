@@ -12,6 +12,7 @@ export const ADDRESSES = {
   dns: { ipv4: '198.51.100.53', ipv6: '2001:db8:100::53' },
   web: { ipv4: '198.51.100.80', ipv6: '2001:db8:100::80' },
   backend: { ipv4: '198.51.100.10', ipv6: '2001:db8:100::10' },
+  registry: { ipv4: '198.51.100.43', ipv6: '2001:db8:100::43' },
   blackhole: { ipv4: '198.51.100.99', ipv6: '2001:db8:100::99' },
   /** Exists only in DNS. */
   mail: { ipv4: '198.51.100.25', ipv6: '2001:db8:100::25' },

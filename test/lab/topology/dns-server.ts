@@ -70,6 +70,8 @@ const ZONES: Record<string, string[]> = {
   ],
   'example.net.': [
     ...renderAddressRecords('api', ADDRESSES.backend),
+    ...renderAddressRecords('rdap', ADDRESSES.registry),
+    ...renderAddressRecords('whois', ADDRESSES.registry),
     ...renderAddressRecords('customer.provider', ADDRESSES.routerWan),
     ...NAMED_HOPS.flatMap(({ name, address }) => renderAddressRecords(`${name}.`, address)),
   ],

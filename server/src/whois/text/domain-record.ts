@@ -82,6 +82,11 @@ function readStatuses(fields: Field[]): string[] {
   );
 }
 
+/** Third-level .jp domains give their expiry only in the status: "Connected (2030/09/30)". */
+function parseStatusExpiry(status: string): string | null {
+  return /^(Connected|Registered) \(/.test(status) ? parseDay(status) : null;
+}
+
 function parseDnssec(value: string): boolean | null {
   if (/^(unsigned|no|not|false|inactive|disabled)\b/i.test(value)) return false;
   return /^(signed|yes|true|active|enabled)/i.test(value) ? true : null;
@@ -98,7 +103,9 @@ export function readDomainRecord(fields: Field[]): DomainRecord {
     ...selectOwner(readOwnerCandidates(fields)),
     createdOn: findValue(domainFields, 'createdOn', parseDay),
     updatedOn: findValue(domainFields, 'updatedOn', parseDay),
-    expiresOn: findValue(domainFields, 'expiresOn', parseDay),
+    expiresOn:
+      findValue(domainFields, 'expiresOn', parseDay) ??
+      findValue(domainFields, 'status', parseStatusExpiry),
     nameServers: readNameServers(fields),
     statuses: readStatuses(domainFields),
     isDnssecSigned: findValue(fields, 'dnssec', parseDnssec),

@@ -66,6 +66,10 @@ describe('layouts', () => {
     );
   });
 
+  test('reads an expiry date from the status', () => {
+    expect(parseRecord('[State]  Connected (2030/09/30)').expiresOn).toBe('2030-09-30');
+  });
+
   test("ignores a contact's dates and state", () => {
     const record = parseRecord(
       'Domain: example.com',

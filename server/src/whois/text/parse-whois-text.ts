@@ -2,7 +2,7 @@ import { isIP } from 'node:net';
 import type { DomainRecord, WhoisRecord } from '../../../../src/wire/whois';
 import { parseHostName } from '../values';
 import { findHostNames, readDomainName, readDomainRecord } from './domain-record';
-import { findValue, readFields, splitLines } from './fields';
+import { findValue, readFields, selectValues, splitLines } from './fields';
 import { readNetworkRecord } from './network-record';
 import { findNotice, isUnregisteredStatus, type NoticeKind } from './notices';
 
@@ -32,7 +32,7 @@ function parseReferral(value: string): string | null {
 
 function classifyDomainReply(
   record: DomainRecord,
-  hasDomainName: boolean,
+  hasDomainField: boolean,
   noticeKind: NoticeKind | undefined,
 ): TextOutcome {
   // The terms of use after a full record can read like a notice, so the record comes first.
@@ -40,7 +40,7 @@ function classifyDomainReply(
   if (record.statuses.some(isUnregisteredStatus)) return 'not-registered';
   if (noticeKind) return noticeKind;
   const hasDetails = Boolean(record.registrar ?? record.owner ?? record.statuses[0]);
-  return hasDomainName && hasDetails ? 'registered' : 'unrecognized';
+  return hasDomainField && hasDetails ? 'registered' : 'unrecognized';
 }
 
 export function parseDomainText(text: string): ParsedDomainText {
@@ -49,7 +49,8 @@ export function parseDomainText(text: string): ParsedDomainText {
   const record = readDomainRecord(fields);
   const notice = findNotice(lines);
   const labeledName = readDomainName(fields);
-  const outcome = classifyDomainReply(record, labeledName !== null, notice?.kind);
+  const hasDomainField = selectValues(fields, 'domain').length > 0;
+  const outcome = classifyDomainReply(record, hasDomainField, notice?.kind);
   const noticeLine = outcome === 'not-registered' ? notice?.line : undefined;
   const echoedQuery = QUERY_ECHO.exec(lines.join('\n'))?.[1];
   return {

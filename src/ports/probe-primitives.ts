@@ -53,7 +53,10 @@ export interface ConnectRequest extends Cancellable {
   maxSockets: number;
   /** Minimum gap between connection attempts. */
   connectIntervalMs?: number;
-  /** When set, an open connection waits this long for a greeting. Nothing is sent. */
+  /**
+   * When set, an open connection waits this long for a greeting, and sends nothing. The endpoint is
+   * reported as open at once, and a second time if a greeting arrives.
+   */
   greetingTimeoutMs?: number;
 }
 
@@ -72,7 +75,7 @@ export interface Datagram {
 }
 
 export interface UdpRequest extends Cancellable {
-  /** Unicast, multicast or broadcast destinations of one family, sent from one ephemeral port. */
+  /** Unicast, multicast or broadcast, of one family. Each destination sees one ephemeral port. */
   datagrams: (Datagram & { delayMs?: number })[];
   /** How long to receive after the last send. */
   listenMs: number;

@@ -105,22 +105,23 @@ export function planConnects(
     if (!endpoint) return;
     const startMs = Math.max(socketFreeAtMs, nextStartMs);
     nextStartMs = startMs + connectIntervalMs;
-    const planResult = (durationMs: number, result: Omit<ConnectResult, 'endpointIndex'>): void =>
-      schedule(startMs + durationMs, () => {
-        onResults([{ endpointIndex, ...result }]);
-        planNextConnect(startMs + durationMs);
-      });
-
     const listener = findListener(network, endpoint);
     const rttMs = getRttMs(network, endpoint.ip);
+    const result: ConnectResult = { endpointIndex, state: 'open', rttMs, greeting: null };
+    const planResults = (results: ConnectResult[], delayMs: number, holdMs = 0): void => {
+      const endMs = startMs + delayMs + holdMs;
+      schedule(startMs + delayMs, () => onResults(results));
+      schedule(endMs, () => planNextConnect(endMs));
+    };
+
     if (listener === 'filtered' || rttMs > timeoutMs) {
-      planResult(timeoutMs, { state: 'filtered', rttMs: null, greeting: null });
+      planResults([{ ...result, state: 'filtered', rttMs: null }], timeoutMs);
     } else if (listener === 'closed') {
-      planResult(rttMs, { state: 'closed', rttMs, greeting: null });
+      planResults([{ ...result, state: 'closed' }], rttMs);
     } else if (listener.greeting && greetingTimeoutMs > 0) {
-      planResult(rttMs, { state: 'open', rttMs, greeting: convertToBytes(listener.greeting) });
+      planResults([result, { ...result, greeting: convertToBytes(listener.greeting) }], rttMs);
     } else {
-      planResult(rttMs + greetingTimeoutMs, { state: 'open', rttMs, greeting: null });
+      planResults([result], rttMs, greetingTimeoutMs);
     }
   }
   endpoints.slice(0, request.maxSockets).forEach(() => planNextConnect(0));

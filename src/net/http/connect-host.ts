@@ -32,8 +32,8 @@ export interface HostConnection {
 type Attempt = Omit<HostConnection, 'dnsMs'>;
 
 /** Alternates the families, keeping the system's order within each. */
-export function interleaveFamilies(ips: readonly [string, ...string[]]): string[] {
-  const preferredFamily = getIpFamily(ips[0]);
+export function interleaveFamilies(ips: readonly string[]): string[] {
+  const preferredFamily = getIpFamily(ips[0] ?? '');
   const preferredIps = ips.filter((ip) => getIpFamily(ip) === preferredFamily);
   const otherIps = ips.filter((ip) => getIpFamily(ip) !== preferredFamily);
   return ips

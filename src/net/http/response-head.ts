@@ -76,25 +76,26 @@ export async function readResponseHead(stream: Pick<ByteStream, 'read'>): Promis
     return STOP_AFTER_HEAD;
   };
 
-  let bytes = await stream.read();
+  async function readBuffer(): Promise<Buffer | null> {
+    const bytes = await stream.read();
+    return bytes && Buffer.from(bytes);
+  }
+
+  let buffer = await readBuffer();
   const firstByteAtMs = performance.now();
   let headByteCount = 0;
-  while (bytes !== null) {
-    const consumedCount = parser.execute(Buffer.from(bytes));
-    if (
-      headByteCount + (typeof consumedCount === 'number' ? consumedCount : bytes.length) >
-      MAX_HEAD_BYTES
-    ) {
+  while (buffer !== null) {
+    const consumedCount = parser.execute(buffer);
+    const isValid = typeof consumedCount === 'number';
+    headByteCount += isValid ? consumedCount : buffer.length;
+    if (headByteCount > MAX_HEAD_BYTES) {
       throw new HttpError('head-too-large', `Response head exceeds ${MAX_HEAD_BYTES} bytes`);
     }
-    if (typeof consumedCount !== 'number') {
-      throw new HttpError('invalid-response', 'Response head is not valid HTTP/1.x');
-    }
-    headByteCount += consumedCount;
-    const leftoverBytes: Uint8Array = bytes.subarray(consumedCount);
+    if (!isValid) throw new HttpError('invalid-response', 'Response head is not valid HTTP/1.x');
+    const leftoverBytes: Buffer = buffer.slice(consumedCount);
     const head = parsedHeads.pop();
     if (head && !isInterimStatus(head.status)) return { head, leftoverBytes, firstByteAtMs };
-    bytes = leftoverBytes.length > 0 ? leftoverBytes : await stream.read();
+    buffer = leftoverBytes.length > 0 ? leftoverBytes : await readBuffer();
   }
   throw new HttpError('connection-closed', `Stream ended after ${headByteCount} bytes of the head`);
 }

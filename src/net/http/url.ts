@@ -49,9 +49,14 @@ export function requireHttpUrl(url: HttpUrl | string): HttpUrl {
   return parsed.value;
 }
 
+/** Removes what browsers ignore in a URL: leading control characters, tabs and line breaks. */
+export function stripIgnoredCharacters(reference: string): string {
+  return reference.replace(/^[^!-\uffff]+|[\t\r\n]/g, '').trimEnd();
+}
+
 /** Resolves a reference, such as a Location header. A relative one keeps the base's user info. */
 export function resolveHttpUrl(reference: string, base: HttpUrl): Parsed<HttpUrl> {
-  const text = reference.trim().replace(/\t/g, '');
+  const text = stripIgnoredCharacters(reference);
   const [, scheme, slashes = '', remainder = ''] =
     /^(?:([a-z][a-z\d+.-]*):)?([/\\]*)([^]*)$/i.exec(text) ?? [];
   const hasOtherScheme = scheme !== undefined && scheme.toLowerCase() !== base.scheme;

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { getShortName, type Certificate, type CertificateFields } from './certificate';
-import { buildPath, isIssuedBy, isSelfSigned, listParsedEntries, type PathEntry } from './path';
+import { buildPath, isIssuedBy, isSelfSigned, type PathEntry } from './path';
 import { rateValidity } from './validity';
 import type { ChainEvidence, Verdicts } from './verdicts';
 
@@ -81,10 +81,11 @@ function findCertificateFault(
     const reason = `${subject} is malformed or too large to read.`;
     return { kind: 'unreadable', label: 'Unreadable certificate', reason };
   }
-  const isIssuer = listParsedEntries(certificates).some(
-    (other) => other.index !== index && isIssuedBy(other.fields, fields),
+  const mayBeIssuer = certificates.some(
+    (other, otherIndex) =>
+      otherIndex !== index && (!other.fields || isIssuedBy(other.fields, fields)),
   );
-  if (index > 0 && !isIssuer) {
+  if (index > 0 && !mayBeIssuer) {
     const reason = `${subject} signed none of the others. Remove it from the server’s chain.`;
     return { kind: 'unrelated', label: 'Unrelated certificate', reason };
   }

@@ -21,7 +21,7 @@ export function isSelfSigned(certificate: CertificateFields): boolean {
   return isIssuedBy(certificate, certificate);
 }
 
-export function listParsedEntries(certificates: readonly Certificate[]): PathEntry[] {
+function listParsedEntries(certificates: readonly Certificate[]): PathEntry[] {
   return certificates.flatMap(({ fields }, index) => (fields ? [{ index, fields }] : []));
 }
 

@@ -74,17 +74,17 @@ function describeOutcome({ outcome, hops }: HttpResult): HttpNotice | null {
   }
 }
 
-/** Reads the Location headers, so that a step down is named even when its target never answers. */
+/** Falls back on Location, so that a step down is named even when its target never answers. */
 function describeDowngrade({ hops }: HttpResult): HttpNotice | null {
-  const hop = hops.find(
-    ({ url, response }) =>
-      url.startsWith('https:') && response && /^http:/i.test(getRedirectLocation(response) ?? ''),
-  );
-  if (!hop) return null;
+  const hopIndex = hops.findIndex(({ url, response }, index) => {
+    const nextUrl = hops[index + 1]?.url ?? (response && getRedirectLocation(response));
+    return url.startsWith('https:') && /^http:/i.test(nextUrl ?? '');
+  });
+  if (hopIndex < 0) return null;
   return {
     tone: 'warning',
     title: 'Steps down from https to http',
-    message: `${hop.url} redirects to an unencrypted address, which others on the network can read or change.`,
+    message: `Redirect ${hopIndex + 1} leads to an unencrypted address, which others on the network can read or change.`,
   };
 }
 

@@ -1,4 +1,5 @@
 import type { HttpHeader } from '../../net/http/headers';
+import { stripIgnoredCharacters } from '../../net/http/url';
 
 export const HIDDEN_VALUE = '[hidden]';
 
@@ -54,7 +55,7 @@ export function hideSecrets(text: string, secrets: readonly string[]): string {
 export function redactHeaderValue({ name, value }: HttpHeader, secrets: readonly string[]): string {
   if (COOKIE_HEADER_PATTERN.test(name)) return hideCookieValue(value);
   const text = URL_HEADER_PATTERN.test(name)
-    ? value.replace(/\t/g, '').replace(LEADING_USER_INFO_PATTERN, `$1${HIDDEN_VALUE}@`)
+    ? stripIgnoredCharacters(value).replace(LEADING_USER_INFO_PATTERN, `$1${HIDDEN_VALUE}@`)
     : value;
   return hideSecrets(text.replace(EMBEDDED_USER_INFO_PATTERN, `//${HIDDEN_VALUE}@`), secrets);
 }

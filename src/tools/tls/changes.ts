@@ -72,9 +72,9 @@ function compareVerdicts(
   { verdicts: current }: TlsInspection,
 ): Change[] {
   // Statuses are compared rather than labels, which count the days down.
-  return VERDICT_TOPICS.filter(({ key }) => previous[key].status !== current[key].status).map(
-    ({ key, topic }) => ({ kind: 'changed', text: `${topic}: now “${current[key].label}”` }),
-  );
+  return VERDICT_TOPICS.filter(
+    ({ key }) => previous[key].status !== current[key].status && current[key].status !== 'unknown',
+  ).map(({ key, topic }) => ({ kind: 'changed', text: `${topic}: now “${current[key].label}”` }));
 }
 
 /** Ignores the address, timings and the order of names and issuers, which vary between runs. */

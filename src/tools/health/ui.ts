@@ -1,0 +1,2 @@
+export { HealthForm as Form } from './form';
+export { HealthView as ResultView } from './view';

@@ -1,5 +1,6 @@
 import type { AnyTool } from '../runs/tool';
 import { dnsTool } from './dns/tool';
+import { healthTool } from './health/tool';
 import { httpTool } from './http/tool';
 import { netinfoTool } from './netinfo/tool';
 import { pingTool } from './ping/tool';
@@ -21,6 +22,7 @@ export const TOOLS: readonly AnyTool[] = [
   pingTool,
   traceTool,
   speedTool,
+  healthTool,
   dnsTool,
   rdnsTool,
   whoisTool,

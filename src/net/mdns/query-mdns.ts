@@ -13,6 +13,8 @@ import { parseMdnsResponse, ResponderRecords } from './responder-records';
 
 export const MDNS_GROUP_IP = '224.0.0.251';
 export const MDNS_PORT = 5353;
+/** What `queryMdns` has open at most: one socket for the queries and one for follow-ups. */
+export const MDNS_SOCKET_COUNT = 2;
 
 /** A query repeats once, since Wi-Fi does not retransmit multicast frames. */
 const RETRY_DELAY_MS = 350;
@@ -55,8 +57,7 @@ export function createMdnsDatagrams({ ip, questions }: MdnsQuery): Datagram[] {
 
 /**
  * Sends one-shot queries from an ephemeral port, which responders answer by unicast (RFC 6762,
- * section 6.7), and asks each responder for the records that its answers leave out. Uses at most
- * two sockets at a time.
+ * section 6.7), and asks each responder for the records that its answers leave out.
  */
 export async function queryMdns(
   primitives: Pick<ProbePrimitives, 'exchangeDatagrams'>,

@@ -1,0 +1,117 @@
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import type { ResultViewProps } from '../../../runs/tool-ui';
+import { formatInteger } from '../../../text/numbers';
+import { Banner } from '../../../ui/banner';
+import { RowCard } from '../../../ui/card';
+import { Disclosure } from '../../../ui/disclosure';
+import { Column } from '../../../ui/layout';
+import { ResultList } from '../../../ui/result-parts';
+import { Text } from '../../../ui/text';
+import { TextField } from '../../../ui/text-field';
+import { describeProxy, MISSING_MAC_EXPLANATION } from '../labels';
+import type { LanDevice, LanResult } from '../result';
+import { searchDevices } from '../search';
+import { ChangesSection } from './changes-section';
+import { DeviceDetail } from './device-detail';
+import { AbsentDeviceRow, DeviceRow } from './device-row';
+import { useDeviceNames } from './use-device-names';
+
+/** A shorter list is quicker to read than to search. */
+const MIN_SEARCHABLE_DEVICES = 10;
+
+function getDeviceKey({ ip }: LanDevice): string {
+  return ip;
+}
+
+function NothingFoundBanner({ isRouted }: { isRouted: boolean }): ReactElement {
+  const message = isRouted
+    ? 'Check the range, and that your router or VPN lets you reach it.'
+    : 'Guest and public Wi-Fi often keep devices apart, and a VPN can block the local network. If you expected more, check both and scan again.';
+  return <Banner tone="neutral" title="No other devices answered" message={message} />;
+}
+
+function ListFooter({ result, nowMs }: { result: LanResult; nowMs: number }): ReactElement {
+  const earlierDevices = result.absentDevices.filter(({ isNewlyGone }) => !isNewlyGone);
+  return (
+    <>
+      {earlierDevices.length > 0 && (
+        <RowCard>
+          <Disclosure title={`Seen in earlier scans (${formatInteger(earlierDevices.length)})`}>
+            {earlierDevices.map((device, index) => (
+              <AbsentDeviceRow key={index} device={device} nowMs={nowMs} />
+            ))}
+          </Disclosure>
+        </RowCard>
+      )}
+      <Text variant="caption" color="muted" isCentered>
+        {result.canFindSilentDevices ? '' : 'This scan cannot find a device that answers nothing. '}
+        {MISSING_MAC_EXPLANATION}
+      </Text>
+    </>
+  );
+}
+
+export function LanView({ result, status, services }: ResultViewProps<LanResult>): ReactElement {
+  const { namedResult, renameDevice } = useDeviceNames(result, services.database);
+  const [selectedIp, setSelectedIp] = useState<string | null>(null);
+  const [query, setQuery] = useState('');
+  const [nameDrafts] = useState(() => new Map<string, string>());
+  const { devices } = namedResult;
+  const matchingDevices = useMemo(() => searchDevices(devices, query), [devices, query]);
+  const renderDevice = useCallback(
+    (device: LanDevice) => (
+      <DeviceRow device={device} isSelected={device.ip === selectedIp} onSelect={setSelectedIp} />
+    ),
+    [selectedIp],
+  );
+
+  const selectedDevice = devices.find(({ ip }) => ip === selectedIp);
+  const proxyWarning = describeProxy(result);
+  const hasFoundNothing =
+    status === 'success' && proxyWarning === null && devices.every(({ role }) => role !== null);
+  const header = (
+    <Column>
+      {proxyWarning !== null && (
+        <Banner tone="warning" title="Something answers for every address" message={proxyWarning} />
+      )}
+      {hasFoundNothing ? (
+        <NothingFoundBanner isRouted={result.linkSubnet === null} />
+      ) : (
+        <ChangesSection result={namedResult} nowMs={services.nowMs} onSelect={setSelectedIp} />
+      )}
+      {(devices.length >= MIN_SEARCHABLE_DEVICES || query !== '') && (
+        <TextField
+          kind="text"
+          label="Find a device"
+          placeholder="Name, address or service"
+          note={matchingDevices.length === 0 ? 'No device matches. Try fewer words.' : undefined}
+          value={query}
+          onChange={setQuery}
+        />
+      )}
+    </Column>
+  );
+
+  return (
+    <>
+      <ResultList
+        header={header}
+        items={matchingDevices}
+        getKey={getDeviceKey}
+        renderItem={renderDevice}
+        footer={status !== 'running' && <ListFooter result={namedResult} nowMs={services.nowMs} />}
+      />
+      {selectedDevice && (
+        <DeviceDetail
+          key={selectedDevice.ip}
+          device={selectedDevice}
+          result={namedResult}
+          drafts={nameDrafts}
+          openTool={services.openTool}
+          onRename={renameDevice}
+          onClose={() => setSelectedIp(null)}
+        />
+      )}
+    </>
+  );
+}

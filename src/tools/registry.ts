@@ -2,6 +2,7 @@ import type { AnyTool } from '../runs/tool';
 import { dnsTool } from './dns/tool';
 import { healthTool } from './health/tool';
 import { httpTool } from './http/tool';
+import { lanTool } from './lan/tool';
 import { netinfoTool } from './netinfo/tool';
 import { pingTool } from './ping/tool';
 import { portTool } from './port/tool';
@@ -16,6 +17,7 @@ import { wolTool } from './wol/tool';
 
 /** Every tool, in display order within its group. */
 export const TOOLS: readonly AnyTool[] = [
+  lanTool,
   portTool,
   netinfoTool,
   publicipTool,

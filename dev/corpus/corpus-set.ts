@@ -7,8 +7,15 @@ import { isDeepStrictEqual } from 'node:util';
 export interface CorpusSet<Value = unknown, Expected = Value> {
   /** The fraction of samples, from 0 to 1, that must have no mismatch. */
   requiredScore: number;
-  /** Runs the product's parser, and returns its output in the shape of `expected.json`'s values. */
-  parseSample(bytes: Uint8Array, fileName: string): Value | Promise<Value>;
+  /**
+   * Runs the product's parser, and returns its output in the shape of `expected.json`'s values.
+   * Where a set mixes shapes, `format` is the expected value's label for its shape.
+   */
+  parseSample(
+    bytes: Uint8Array,
+    fileName: string,
+    format: string | undefined,
+  ): Value | Promise<Value>;
   /** Returns one line for each field that differs. */
   findMismatches(actual: Value, expected: Expected, bytes: Uint8Array): string[];
 }

@@ -6,6 +6,10 @@ import type { CorpusSet } from './corpus-set';
 const SETS_DIRECTORY = new URL('sets/', import.meta.url);
 const EXPECTED_FILE_NAME = 'expected.json';
 
+interface ExpectedValue {
+  format?: string;
+}
+
 export interface SampleResult {
   fileName: string;
   /** Null when the parser threw. */
@@ -24,12 +28,12 @@ export interface SetResult {
 async function checkSample(
   corpusSet: CorpusSet,
   filePath: string,
-  expected: unknown,
+  expected: ExpectedValue,
 ): Promise<SampleResult> {
   const fileName = path.basename(filePath);
   try {
     const bytes = new Uint8Array(await readFile(filePath));
-    const value = await corpusSet.parseSample(bytes, fileName);
+    const value = await corpusSet.parseSample(bytes, fileName, expected.format);
     return { fileName, value, mismatches: corpusSet.findMismatches(value, expected, bytes) };
   } catch (error) {
     return { fileName, value: null, mismatches: [`threw ${String(error)}`] };
@@ -42,7 +46,7 @@ async function scoreSet(name: string, setDirectory: string): Promise<SetResult> 
   };
   const expectedValues = JSON.parse(
     await readFile(path.join(setDirectory, EXPECTED_FILE_NAME), 'utf8'),
-  ) as Record<string, unknown>;
+  ) as Record<string, ExpectedValue>;
 
   const samples: SampleResult[] = [];
   for (const [fileName, expected] of Object.entries(expectedValues)) {

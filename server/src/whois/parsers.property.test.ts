@@ -38,8 +38,8 @@ function findSchemaIssues(record: WhoisRecord, text: string) {
     .issues;
 }
 
-test('any text yields records that fit the wire schema', () => {
-  fc.assert(
+test('any text yields records that fit the wire schema', async () => {
+  await fc.assert(
     fc.property(textArbitrary, (text) => {
       expect(findSchemaIssues(parseDomainText(text).record, text)).toBeUndefined();
       expect(findSchemaIssues(parseNetworkText(text).record, text)).toBeUndefined();
@@ -47,7 +47,7 @@ test('any text yields records that fit the wire schema', () => {
   );
 });
 
-test('an RDAP domain with any other members yields a record that fits the wire schema', () => {
+test('an RDAP domain with any other members yields a record that fits the wire schema', async () => {
   const entitiesArbitrary = fc.array(
     fc
       .tuple(fc.constantFrom('registrar', 'registrant'), valueArbitrary)
@@ -65,7 +65,7 @@ test('an RDAP domain with any other members yields a record that fits the wire s
     ),
     fc.oneof(fc.jsonValue(), fc.array(valueArbitrary), entitiesArbitrary),
   );
-  fc.assert(
+  await fc.assert(
     fc.property(membersArbitrary, (members) => {
       const parsed = parseRdap({ ...createRdapDomain('example.com'), ...members });
       expect.assert(parsed.outcome === 'registered');

@@ -1,5 +1,5 @@
 import { isIP } from 'node:net';
-import type { DomainRecord, WhoisRecord } from '../../../../src/wire/whois';
+import type { DomainRecord, NetworkRecord, WhoisRecord } from '../../../../src/wire/whois';
 import { parseHostName } from '../values';
 import { findHostNames, readDomainName, readDomainRecord } from './domain-record';
 import { findValue, readFields, selectValues, splitLines } from './fields';
@@ -61,7 +61,7 @@ export function parseDomainText(text: string): ParsedDomainText {
   };
 }
 
-export function parseNetworkText(text: string): ParsedText {
+export function parseNetworkText(text: string): ParsedText<NetworkRecord> {
   const lines = splitLines(text);
   const fields = readFields(lines);
   const record = readNetworkRecord(fields, lines);

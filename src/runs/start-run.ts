@@ -33,6 +33,10 @@ export type StartOutcome =
   | { kind: 'needs-confirmation'; confirmation: Confirmation }
   | { kind: 'storage-failed' };
 
+export function listFieldNames(tool: AnyTool, environment: FormEnvironment): string[] {
+  return Object.keys({ target: '', ...tool.getDefaultValues(environment) });
+}
+
 export function parseFormValues(
   tool: AnyTool,
   values: FormValues,

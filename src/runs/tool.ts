@@ -19,6 +19,8 @@ export type FormValues = Readonly<Partial<Record<string, string>>>;
 /** A message for the user, keyed by field name. */
 export type FieldErrors = Readonly<Partial<Record<string, string>>>;
 
+export const DEFAULT_PING_INTERVAL_MS = 1000;
+
 export interface FormEnvironment {
   network: NetworkState;
   pingIntervalMs: number;

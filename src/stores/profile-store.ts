@@ -3,8 +3,7 @@ import type { Database } from '../db/database';
 import { findProfile, insertProfile, updateProfile } from '../db/profile';
 import type { Goal, Profile } from '../db/schema/profile';
 import type { Clock } from '../ports/clock';
-
-const DEFAULT_PING_INTERVAL_MS = 1000;
+import { DEFAULT_PING_INTERVAL_MS } from '../runs/tool';
 
 export class ProfileStore {
   /** Null until onboarding is complete. */

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { listFieldNames } from '../../runs/start-run';
 import type { AnyTool } from '../../runs/tool';
 import { findTool } from '../../tools/registry';
 import { ResultLayout } from '../../ui/result-layout';
@@ -13,14 +14,18 @@ import { SessionResult } from './session-result';
 import { ToolForm } from './tool-form';
 
 function ToolContent({ tool }: { tool: AnyTool }): ReactElement | null {
-  const session = useApp().getSession(tool);
+  const app = useApp();
+  const session = app.getSession(tool);
   const query = useLocalSearchParams();
   const ui = useToolUi(tool);
   const { width } = useWindowLayout();
 
   // A link may fill in the form. It never starts a run.
   const prefillFromLink = useEffectEvent(() => {
-    const values = pickLinkValues(query, ['target', ...Object.keys(session.values)]);
+    const values = pickLinkValues(
+      query,
+      listFieldNames(tool, app.runEnvironment.getFormEnvironment()),
+    );
     if (values) void session.prefill(values);
   });
   const queryKey = JSON.stringify(query);

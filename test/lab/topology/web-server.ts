@@ -142,7 +142,11 @@ export function describeWebServer(): HostSpec {
       'nginx/nginx.conf': renderNginxConfiguration(),
       'nginx/locations.conf': readFileSync(join(import.meta.dirname, 'web-locations.conf'), 'utf8'),
     },
-    setupCommands: [...pki.setupCommands, ...chains.map(createChainCommand)],
+    setupCommands: [
+      ...pki.setupCommands,
+      ...chains.map(createChainCommand),
+      ['truncate', '--size=1G', '/run/nginx/large'],
+    ],
     services: [
       {
         command: ['nginx', '-e', 'stderr', '-c', '/run/nginx/nginx.conf'],

@@ -29,16 +29,16 @@ function decodeWithValidLastRecord(typeCode: number, data: number[]) {
   )!;
 }
 
-test('decoding arbitrary bytes never throws', () => {
-  fc.assert(
+test('decoding arbitrary bytes never throws', async () => {
+  await fc.assert(
     fc.property(byteLists, (bytes) => {
       expect(() => decodeMessage(Uint8Array.from(bytes))).not.toThrow();
     }),
   );
 });
 
-test('arbitrary record data never affects the next record', () => {
-  fc.assert(
+test('arbitrary record data never affects the next record', async () => {
+  await fc.assert(
     fc.property(typeCodes, byteLists, (typeCode, data) => {
       expect(decodeWithValidLastRecord(typeCode, data).answers.at(-1)).toMatchObject({
         ip: '192.0.2.1',
@@ -47,8 +47,8 @@ test('arbitrary record data never affects the next record', () => {
   );
 });
 
-test('any decoded record formats as printable ASCII', () => {
-  fc.assert(
+test('any decoded record formats as printable ASCII', async () => {
+  await fc.assert(
     fc.property(typeCodes, byteLists, (typeCode, data) => {
       const [record] = decodeWithValidLastRecord(typeCode, data).answers;
       expect(formatRecordData(record!)).toMatch(/^[ -~]*$/);
@@ -56,9 +56,9 @@ test('any decoded record formats as printable ASCII', () => {
   );
 });
 
-test('any name encodes back to the same bytes, from its text and from its display form', () => {
+test('any name encodes back to the same bytes, from its text and from its display form', async () => {
   const labelLists = fc.array(fc.uint8Array({ minLength: 1, maxLength: 63 }), { maxLength: 3 });
-  fc.assert(
+  await fc.assert(
     fc.property(labelLists, (labels) => {
       const bytes = [...labels.flatMap((label) => [label.length, ...label]), 0];
       const name = new MessageReader(Uint8Array.from(bytes)).readName();

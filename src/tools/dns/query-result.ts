@@ -5,7 +5,7 @@ import { classifyResponse } from '../../net/dns/outcome';
 import { formatRecordData, joinTxtStrings } from '../../net/dns/record-data';
 import { getTypeName } from '../../net/dns/record-types';
 import type { QueryType } from './query-types';
-import type { QueryResult, ResultRecord } from './result';
+import { AMBIGUOUS_STATUS, type QueryResult, type ResultRecord } from './result';
 
 /** These bound what one answer adds to History, since name compression multiplies its size. */
 export const MAX_RECORDS_PER_QUERY = 300;
@@ -48,13 +48,21 @@ function convertAnswers(answers: readonly DnsRecord[]): ResultRecord[] {
   return records;
 }
 
+/** iOS reports a missing name and a missing record alike: no error, no records and no server. */
+function getStatus({ message, server }: DnsResponse): string {
+  const isEmpty = message.answers.length === 0 && message.authorities.length === 0;
+  return message.rcode === 'NOERROR' && isEmpty && server === null
+    ? AMBIGUOUS_STATUS
+    : message.rcode;
+}
+
 export function createQueryResult(type: QueryType, response: DnsResponse): QueryResult {
   const { message, server, protocol, elapsedMs } = response;
   const records = convertAnswers(message.answers);
   return {
     type,
     outcome: classifyResponse(message),
-    status: message.rcode,
+    status: getStatus(response),
     server,
     protocol,
     elapsedMs,

@@ -5,6 +5,7 @@ import type { Summary, Table } from '../../runs/tool';
 import { formatCount, formatMs } from '../../text/numbers';
 import { formatFields, formatList } from '../../text/strings';
 import {
+  AMBIGUOUS_STATUS,
   countOmittedRecords,
   getElapsedMs,
   isConclusive,
@@ -25,7 +26,10 @@ export function describeServer({ serverLabel, queries }: DnsResult): string {
 
 /** The response codes of all queries, each named once. */
 export function describeStatus({ queries }: DnsResult): string {
-  return [...new Set(queries.map((query) => query.status ?? 'No answer'))].join(', ');
+  const statuses = new Set(queries.map((query) => query.status ?? 'No answer'));
+  // One NOERROR shows that the name exists.
+  if (statuses.has('NOERROR')) statuses.delete(AMBIGUOUS_STATUS);
+  return [...statuses].join(', ');
 }
 
 export function describeQuery({ status, elapsedMs, protocol, flags }: QueryResult): string {
@@ -65,9 +69,13 @@ export function summarizeResult(result: DnsResult): Summary {
   if (omittedCount > 0) {
     return { text: `${foundText}, and ${omittedCount} that cannot be shown`, tone: 'warning' };
   }
-  return recordCount > 0
-    ? { text: foundText, tone: 'good' }
-    : { text: `${describeEmptyTypes(listEmptyTypes(result))} for this name`, tone: 'neutral' };
+  if (recordCount > 0) return { text: foundText, tone: 'good' };
+  const emptyText = describeEmptyTypes(listEmptyTypes(result));
+  const isNameConfirmed = result.queries.some((query) => query.status === 'NOERROR');
+  return {
+    text: isNameConfirmed ? `${emptyText} for this name` : `${emptyText}, or no such name`,
+    tone: 'neutral',
+  };
 }
 
 export function formatText(result: DnsResult): string {

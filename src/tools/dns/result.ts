@@ -3,6 +3,9 @@ import { DNS_OUTCOMES } from '../../net/dns/outcome';
 import type { DnsParams } from './input';
 import { QUERY_TYPES } from './query-types';
 
+/** The `status` of an empty answer from a system resolver that hides the response code. */
+export const AMBIGUOUS_STATUS = 'NOERROR or NXDOMAIN';
+
 const recordSchema = v.object({
   name: v.string(),
   type: v.string(),

@@ -21,7 +21,10 @@ function runLookup(types: string, getPacket: (name: string, type: string) => Pac
   return runTool(
     dnsTool,
     { target: NAME, types },
-    createCannedPrimitives({ answerSystemDns: createResolver(getPacket) }),
+    createCannedPrimitives({
+      answerSystemDns: createResolver(getPacket),
+      systemDnsServer: '192.168.1.1',
+    }),
   );
 }
 
@@ -107,6 +110,12 @@ test('no records of the type is a result', async () => {
     status: 'success',
     summary: { text: 'No MX or TXT records for this name' },
   });
+});
+
+test('does not claim that a name exists when the system hides the response code', async () => {
+  const probes = createCannedPrimitives({ answerSystemDns: createResolver(() => ({})) });
+  const { summary } = await runTool(dnsTool, { target: NAME, types: 'A' }, probes);
+  expect(summary.text).toBe('No A records, or no such name');
 });
 
 test.each<[string, Packet | null]>([

@@ -3,8 +3,8 @@ import ipaddr from 'ipaddr.js';
 import { expect, test } from 'vitest';
 import { calculateSubnet } from './result';
 
-test('IPv4 results agree with the CIDR functions of ipaddr.js', () => {
-  fc.assert(
+test('IPv4 results agree with the CIDR functions of ipaddr.js', async () => {
+  await fc.assert(
     fc.property(fc.ipV4(), fc.nat(30), (ip, prefixLength) => {
       const cidr = `${ip}/${prefixLength}`;
       expect(
@@ -18,8 +18,8 @@ test('IPv4 results agree with the CIDR functions of ipaddr.js', () => {
   );
 });
 
-test('the parts of an IPv6 split start and end where the whole subnet does', () => {
-  fc.assert(
+test('the parts of an IPv6 split start and end where the whole subnet does', async () => {
+  await fc.assert(
     fc.property(
       fc.ipV6(),
       fc.nat(124),

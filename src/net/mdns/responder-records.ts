@@ -13,7 +13,8 @@ const MAX_RECORD_COUNT = 256;
 /** Printers publish the most keys, about 40. */
 const MAX_TXT_KEY_COUNT = 64;
 
-const TYPE_NAME = /^(_[\w-]+\._(?:tcp|udp))\.local$/i;
+/** Apple devices also enumerate subtypes, which count as their parent type. */
+const TYPE_NAME = /(?:^|_sub\.)(_[\w-]+\._(?:tcp|udp))\.local$/i;
 const INSTANCE_NAME = /^(.+)\.(_[\w-]+\._(?:tcp|udp))\.local$/i;
 
 type RecordOfType<Type> = Extract<DnsRecord, { type: Type }>;
@@ -40,6 +41,10 @@ function parseTxtStrings(strings: readonly Uint8Array[] = []): Record<string, st
 function getRecordValueKey(record: DnsRecord): string {
   if (record.type === 'A' || record.type === 'AAAA') return record.ip;
   return record.type === 'PTR' ? normalizeName(record.target) : '';
+}
+
+function removeDuplicates<Item>(items: Item[], getKey: (item: Item) => string): Item[] {
+  return [...new Map(items.map((item) => [getKey(item), item])).values()];
 }
 
 /** What one mDNS responder has said. Responders are kept apart so that none can alter another's. */
@@ -78,7 +83,8 @@ export class ResponderRecords {
     const instanceQuestions = this.listInstanceNames().flatMap((name) =>
       this.listMissingInstanceQuestions(name),
     );
-    return [...typeQuestions, ...instanceQuestions];
+    const questions = [...typeQuestions, ...instanceQuestions];
+    return removeDuplicates(questions, ({ name, typeCode }) => `${typeCode} ${name}`);
   }
 
   /** The services whose SRV, TXT and A records have all arrived. */
@@ -127,7 +133,7 @@ export class ResponderRecords {
         return record.type === 'SRV' ? record.name : [];
       })
       .filter((name) => INSTANCE_NAME.test(name) && !name.includes('._sub.'));
-    return [...new Map(names.map((name) => [normalizeName(name), name])).values()];
+    return removeDuplicates(names, normalizeName);
   }
 
   private listMissingInstanceQuestions(name: string): QueryQuestion[] {

@@ -21,7 +21,6 @@ const NODE_STATUS_QUERY = encodeQuery([{ name: WILDCARD_NAME, typeCode: NODE_STA
 
 export interface NodeStatus {
   name: string | null;
-  workgroup: string | null;
   /** Twelve hexadecimal digits as sent. Samba sends zeros. */
   mac: string | null;
 }
@@ -63,7 +62,6 @@ function readNodeStatus(reader: MessageReader): NodeStatus | null {
   const macBytes = reader.remainingByteCount >= MAC_BYTES ? reader.readBytes(MAC_BYTES) : null;
   return {
     name: entries.find((entry) => !entry.isGroup)?.name ?? null,
-    workgroup: entries.find((entry) => entry.isGroup)?.name ?? null,
     mac: macBytes && Array.from(macBytes, (byte) => byte.toString(16).padStart(2, '0')).join(''),
   };
 }

@@ -24,7 +24,6 @@ export interface SsdpAnnouncement {
   location: string | null;
   /** Lower case, without the "uuid:" prefix. */
   uuid: string | null;
-  server: string | null;
   /** The MAC address from DIAL's WAKEUP header, which televisions send. */
   wakeUpMac: string | null;
 }
@@ -54,7 +53,6 @@ export function parseSsdpMessage(bytes: Uint8Array): SsdpAnnouncement | null {
   return {
     location: headers.get('location') || null,
     uuid: parseUniqueName(headers.get('usn')),
-    server: headers.get('server') || null,
     wakeUpMac: /MAC=([\da-f:-]+)/i.exec(headers.get('wakeup') ?? '')?.[1] ?? null,
   };
 }

@@ -67,5 +67,5 @@ export function matchDevices(
 /** Whether an unmatched device could still be an unmatched record: asleep, or at a new address. */
 export function mayBeSameDevice(known: Sighting, current: Sighting): boolean {
   if (isAnonymous(known) && isAnonymous(current)) return !hasHostnameConflict(known, current);
-  return known.ip === current.ip && hasNoIdentityConflict(known, current);
+  return known.ip === current.ip && (isAnonymous(known) || isAnonymous(current));
 }

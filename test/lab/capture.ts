@@ -32,18 +32,24 @@ function parsePackets(output: string): CapturedPacket[] {
 
 /** Captures the packets that match the pcap `filter` on a host's first interface. */
 export async function startCapture(lab: Lab, hostName: string, filter = ''): Promise<Capture> {
-  requirePrograms(['tcpdump']);
+  // As user ID 0, tcpdump calls setgroups, which an ordinary user's namespace denies.
+  const setgroupsPolicy = await lab.execChecked(hostName, 'cat /proc/self/setgroups');
+  const programs = setgroupsPolicy.trim() === 'deny' ? ['fakeroot', 'tcpdump'] : ['tcpdump'];
+  requirePrograms(programs);
   const interfaceName = lab.getHost(hostName).interfaces[0]?.name ?? 'lo';
   const tcpdump = lab.spawn(hostName, [
-    ...['tcpdump', '-i', interfaceName, '-n', '-tt', '-x', '-Z', 'root'],
+    ...programs,
+    ...['-i', interfaceName, '-n', '-tt', '-x', '-Z', 'root'],
     ...['--immediate-mode', '--snapshot-length=2048', '--buffer-size=16384', filter],
   ]);
   await tcpdump.waitForOutput(/listening on/);
   return {
     async stop() {
       await sleep(DRAIN_DELAY_MS);
-      const { exitCode, stdout, stderr } = await tcpdump.stop('SIGINT');
-      if (exitCode !== 0) throw new Error(`tcpdump exited with code ${exitCode}: ${stderr}`);
+      const { stdout, stderr } = await tcpdump.stop('SIGINT');
+      if (!/^0 packets dropped by kernel$/m.test(stderr)) {
+        throw new Error(`The capture is incomplete: ${stderr}`);
+      }
       return parsePackets(stdout);
     },
   };

@@ -1,3 +1,5 @@
+import type { FailureText } from '../../src/runs/run-failure';
+import type { RunStatus } from '../../src/runs/run-status';
 import { createTypeScriptCommand, PROJECT_ROOT } from './project';
 import type { CommandOptions, Lab } from './runtime/lab';
 import type { LabProcess } from './runtime/lab-process';
@@ -9,8 +11,10 @@ export interface ProbeEntry<Result> {
   target: string;
   params: Record<string, unknown>;
   resultSummary: string;
+  /** Null until the run has something to show. */
   resultJson: Result;
-  status: 'running' | 'success' | 'partial' | 'failed' | 'cancelled';
+  status: RunStatus;
+  failure: FailureText | null;
   startedAt: string;
   durationMs: number;
 }

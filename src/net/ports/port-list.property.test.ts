@@ -14,8 +14,8 @@ const textArbitrary = fc.oneof(
 );
 
 describe('parsePortList', () => {
-  it('reads back the ports that formatRanges wrote', () => {
-    fc.assert(
+  it('reads back the ports that formatRanges wrote', async () => {
+    await fc.assert(
       fc.property(fc.array(portArbitrary, { minLength: 1 }), (ports) => {
         const parsed = parsePortList(formatRanges(addPorts([], ports)));
         const expected = [...new Set(ports)].sort((left, right) => left - right);
@@ -24,8 +24,8 @@ describe('parsePortList', () => {
     );
   });
 
-  it('returns either a message or valid, disjoint, ascending ranges', () => {
-    fc.assert(
+  it('returns either a message or valid, disjoint, ascending ranges', async () => {
+    await fc.assert(
       fc.property(textArbitrary, (text) => {
         const parsed = parsePortList(text);
         if (!parsed.ok) return parsed.message !== '';

@@ -27,6 +27,7 @@ export const pingTool: Tool<PingParams, PingEvent, PingResult> = {
     target: '',
     family: 'auto',
     intervalSeconds: String(pingIntervalMs / 1000),
+    intervalMs: undefined,
     count: '',
   }),
   parseInput: parsePingInput,

@@ -93,7 +93,7 @@ describe('port scan', () => {
     const { status, result } = await runScan('1-50', {}, { connectEndpoints: 'no-route' });
 
     expect(status).toBe('failed');
-    expect(result.filtered).toEqual([]);
+    expect(result).toBeNull();
   });
 
   it('exports open ports first, then one row for each range', async () => {

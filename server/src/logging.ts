@@ -18,9 +18,11 @@ function serializeError(error: Error): { type: string; message: string; stack: s
 export function createLoggingOptions(
   level: Settings['logLevel'],
   stream: LogStream | undefined,
-): Pick<FastifyServerOptions, 'logger' | 'logController'> {
+): Pick<FastifyServerOptions, 'logger' | 'logController' | 'childLoggerFactory'> {
   return {
     logController: new LogController({ disableRequestLogging: true }),
+    // Requests are not logged, so they need no logger of their own.
+    childLoggerFactory: (logger) => logger,
     logger: {
       level,
       stream,

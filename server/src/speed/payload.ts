@@ -1,18 +1,20 @@
 import { randomBytes } from 'node:crypto';
 import { finished, Readable } from 'node:stream';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 
 /** Larger than the windows of gzip, Brotli and HTTP's zstd, so no proxy can find a repetition. */
 const RANDOM_POOL_BYTES = 16 * 1024 * 1024;
-/** Small enough that a slow reader completes writes within the socket's idle timeout. */
-const CHUNK_BYTES = 256 * 1024;
+/** What one download writes in a turn of the event loop, so that it cannot delay other requests. */
+const CHUNK_BYTES = 64 * 1024;
 
 /** Every download sends views of this one buffer, so memory does not grow with their number. */
 const randomPool = randomBytes(RANDOM_POOL_BYTES);
 
-function* generateChunks(byteCount: number): Generator<Buffer> {
+async function* generateChunks(byteCount: number): AsyncGenerator<Buffer> {
   for (let sentBytes = 0; sentBytes < byteCount; sentBytes += CHUNK_BYTES) {
     const offset = sentBytes % RANDOM_POOL_BYTES;
     yield randomPool.subarray(offset, offset + Math.min(CHUNK_BYTES, byteCount - sentBytes));
+    await yieldToEventLoop();
   }
 }
 

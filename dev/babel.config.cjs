@@ -1,0 +1,3 @@
+const createBabelConfig = require('../babel.config.cjs');
+
+module.exports = (api) => createBabelConfig(api, __dirname);

@@ -1,0 +1,98 @@
+import { reaction } from 'mobx';
+import type { Billing, Entitlement, PaidPlan } from '../../src/ports/billing';
+import type { Clock } from '../../src/ports/clock';
+import { DAY_MS } from '../../src/text/time';
+import type { DevState } from '../dev-protocol';
+import type { DevStore } from './dev-store';
+
+const TRIAL_DAYS = 3;
+const PERIOD_DAYS = { monthly: 30, yearly: 365 };
+const PRICES: [PaidPlan, string][] = [
+  ['monthly', '$2.99'],
+  ['yearly', '$14.99'],
+  ['lifetime', '$39.99'],
+];
+
+/** A sandbox subscription renews until the dev panel refunds it. */
+function calculateEntitlement(purchase: DevState['purchase'], nowMs: number): Entitlement {
+  const defaults = { expiresAt: null, inTrial: false, lastCheckedAt: new Date(nowMs) };
+  if (!purchase || purchase.isPending) return { ...defaults, premium: false, plan: 'none' };
+  const { plan } = purchase;
+  if (plan === 'lifetime') return { ...defaults, premium: true, plan };
+
+  const paidFromMs = purchase.purchasedAtMs + (purchase.hasTrial ? TRIAL_DAYS * DAY_MS : 0);
+  const periodMs = PERIOD_DAYS[plan] * DAY_MS;
+  const paidPeriodCount = Math.max(0, Math.floor((nowMs - paidFromMs) / periodMs) + 1);
+  return {
+    ...defaults,
+    premium: true,
+    plan,
+    inTrial: nowMs < paidFromMs,
+    expiresAt: new Date(paidFromMs + paidPeriodCount * periodMs),
+  };
+}
+
+export function createSandboxBilling(dev: DevStore, clock: Clock): Billing {
+  let saveEntitlement: ((entitlement: Entitlement) => Promise<void>) | undefined;
+
+  function requireStore(): void {
+    if (dev.state.storeAnswer === 'unreachable' || dev.state.connection === 'offline') {
+      throw new Error('The sandbox store is unreachable');
+    }
+  }
+
+  async function getEntitlement(): Promise<Entitlement> {
+    requireStore();
+    return calculateEntitlement(dev.state.purchase, clock.now());
+  }
+
+  return {
+    getEntitlement,
+    restore: getEntitlement,
+
+    connect(save) {
+      saveEntitlement = save;
+      return reaction(
+        () => dev.state.purchase?.isPending,
+        (isPending, wasPending) => {
+          if (wasPending && isPending === false)
+            void save(calculateEntitlement(dev.state.purchase, clock.now()));
+        },
+      );
+    },
+
+    async getProducts() {
+      requireStore();
+      return PRICES.map(([plan, displayPrice]) => ({
+        plan,
+        displayPrice,
+        trialDays: plan === 'yearly' && !dev.state.hasSubscribedBefore ? TRIAL_DAYS : null,
+      }));
+    },
+
+    async purchase(plan) {
+      requireStore();
+      const { storeAnswer, hasSubscribedBefore } = dev.state;
+      if (storeAnswer === 'refused') throw new Error('The sandbox store refused the payment');
+      if (storeAnswer === 'cancelled') return 'cancelled';
+
+      const isPending = storeAnswer === 'pending';
+      await dev.update({
+        purchase: {
+          plan,
+          isPending,
+          purchasedAtMs: clock.now(),
+          hasTrial: plan === 'yearly' && !hasSubscribedBefore,
+        },
+        hasSubscribedBefore: hasSubscribedBefore || plan !== 'lifetime',
+      });
+      if (isPending) return 'pending';
+      await saveEntitlement?.(await getEntitlement());
+      return 'purchased';
+    },
+
+    async openSubscriptionManagement() {
+      dev.setPanelOpen(true);
+    },
+  };
+}

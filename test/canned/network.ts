@@ -28,6 +28,10 @@ export interface CannedListener {
   greeting?: Uint8Array | string;
   /** Overrides of a trusted TLS 1.3 handshake. Without it, a TLS handshake fails. */
   tls?: Partial<TlsHandshake>;
+  /** The server names that the certificate covers. Defaults to every name. */
+  certificateNames?: string[];
+  /** A TLS handshake times out. */
+  stallsHandshake?: boolean;
   onConnection?: (connection: CannedConnection) => void | Promise<void>;
 }
 

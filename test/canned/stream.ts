@@ -56,7 +56,8 @@ async function connect(network: CannedNetwork, request: StreamRequest): Promise<
   requireIps([request]);
   const listener = findListener(network, request);
   const durationMs = getRttMs(network, request.ip) * (request.tls ? 2 : 1);
-  if (listener === 'filtered' || durationMs > request.timeoutMs) {
+  const isStalled = request.tls && typeof listener === 'object' && listener.stallsHandshake;
+  if (listener === 'filtered' || isStalled || durationMs > request.timeoutMs) {
     await sleep(request.timeoutMs, request.signal);
     throw new ProbeError('timeout', `Connect exceeded timeoutMs=${request.timeoutMs}`);
   }
@@ -70,12 +71,17 @@ async function connect(network: CannedNetwork, request: StreamRequest): Promise<
   return listener;
 }
 
-function describeHandshake(listener: CannedListener, handshakeMs: number): TlsHandshake {
+function describeHandshake(
+  listener: CannedListener,
+  serverName: string,
+  handshakeMs: number,
+): TlsHandshake {
+  const isNameValid = listener.certificateNames?.includes(serverName) ?? true;
   return {
     chain: [],
     isChainTrusted: true,
     trustError: null,
-    isAccepted: listener.tls?.isChainTrusted ?? true,
+    isAccepted: isNameValid && (listener.tls?.isChainTrusted ?? true),
     version: 'TLSv1.3',
     cipher: 'TLS_AES_128_GCM_SHA256',
     alpn: null,
@@ -94,7 +100,7 @@ export async function openCannedStream(
   const listener = await connect(network, request);
   signal?.throwIfAborted();
   const rttMs = getRttMs(network, request.ip);
-  const tls = request.tls ? describeHandshake(listener, rttMs) : null;
+  const tls = request.tls ? describeHandshake(listener, request.tls.serverName, rttMs) : null;
   const inbound = new BytePipe();
   const outbound = new BytePipe();
 

@@ -20,7 +20,7 @@ interface ListRowProps extends Pick<
   trailing?: ReactNode;
   /** Further lines under the subtitle. */
   children?: ReactNode;
-  /** Defaults to the title and subtitle. */
+  /** Defaults to the visible text. */
   accessibilityLabel?: string;
   isSelected?: boolean;
   onPress?: () => void;
@@ -61,7 +61,7 @@ export function ListRow({
   return (
     <Touchable
       {...touchableProps}
-      label={accessibilityLabel ?? (subtitle ? `${title}, ${subtitle}` : title)}
+      label={accessibilityLabel ?? null}
       onPress={() => onPress()}
       style={styles.row}
     >

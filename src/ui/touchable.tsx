@@ -3,8 +3,8 @@ import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from '
 import { StyleSheet } from 'react-native-unistyles';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
-  /** What a screen reader says. */
-  label: string;
+  /** What a screen reader says. It must contain the visible text in order; null reads just that. */
+  label: string | null;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -20,7 +20,7 @@ export function Touchable({
     <Pressable
       {...props}
       role={role}
-      aria-label={label}
+      aria-label={label ?? undefined}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -76,7 +76,7 @@ export const HistoryRow = memo(function HistoryRow({
             status !== 'success' && <Badge label={statusLabel} tone={STATUS_TONES[status]} />
           }
           isSelected={isSelected}
-          accessibilityLabel={`${name}, ${statusLabel}, ${summary.text}, ${age}`}
+
           accessibilityActions={DELETE_ACTIONS}
           onAccessibilityAction={() => onDelete(run)}
           onPress={() => !isSwiped && onOpen(run)}

@@ -25,7 +25,8 @@ function ShortcutPill({ tool, label, params, isRunning }: Shortcut): ReactElemen
   return (
     <View style={styles.pill}>
       <Touchable
-        label={`Open ${name}`}
+        label={null}
+        accessibilityHint="Opens the tool with this input"
         onPress={() => void openTool(app, tool, isRunning ? undefined : params)}
         style={styles.opener}
       >

@@ -27,8 +27,7 @@ const ToolTile = observer(function ToolTile({ tool }: { tool: AnyTool }) {
   const stateLabel = isRunning ? 'Running' : freeRun?.label;
   return (
     <Touchable
-      label={stateLabel === undefined ? tool.title : `${tool.title}, ${stateLabel}`}
-      accessibilityHint={tool.tagline}
+      label={[tool.title, tool.tagline, stateLabel].filter(Boolean).join(', ')}
       onPress={() => void openTool(app, tool)}
       style={styles.tile}
     >
@@ -49,8 +48,7 @@ function GuidedCheckTile({ tool }: { tool: AnyTool }): ReactElement {
   const app = useApp();
   return (
     <Touchable
-      label={tool.title}
-      accessibilityHint={tool.tagline}
+      label={`${tool.title}, ${tool.tagline}`}
       onPress={() => void openTool(app, tool)}
       style={styles.guidedTile}
     >

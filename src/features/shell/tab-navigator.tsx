@@ -1,11 +1,14 @@
-import { Tabs } from 'expo-router/js-tabs';
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useUnistyles } from 'react-native-unistyles';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '../../ui/icon';
 import type { IconName } from '../../ui/icon-set';
+import { Text } from '../../ui/text';
+import { Touchable } from '../../ui/touchable';
 
-const TAB_BAR_HEIGHT = 60;
+/** Four labels fit a phone's width up to this scale. iOS enlarges one further on a long press. */
+const MAX_LABEL_SCALE = 1.2;
 
 const TABS: { name: string; title: string; icon: IconName }[] = [
   { name: 'index', title: 'Home', icon: 'house' },
@@ -14,33 +17,68 @@ const TABS: { name: string; title: string; icon: IconName }[] = [
   { name: 'settings', title: 'Settings', icon: 'settings' },
 ];
 
-export function TabNavigator(): ReactElement {
-  const { colors, space } = useUnistyles().theme;
-  const insets = useSafeAreaInsets();
+function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   return (
-    <Tabs
-      screenOptions={{
-        headerShown: false,
-        tabBarActiveTintColor: colors.accent,
-        tabBarInactiveTintColor: colors.muted,
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: space.xs },
-        tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
-        // Four labels cannot grow in a phone's width. iOS enlarges one on a long press instead.
-        tabBarAllowFontScaling: false,
-      }}
-    >
-      {TABS.map(({ name, title, icon }) => (
-        <Tabs.Screen
-          key={name}
-          name={name}
-          options={{
-            title,
-            tabBarIcon: ({ focused }) => (
-              <Icon icon={icon} color={focused ? 'accent' : 'muted'} size={22} />
-            ),
-          }}
-        />
+    <View role="navigation" style={styles.bar}>
+      <View role="tablist" style={styles.tabs}>
+        {TABS.map(({ name, title, icon }) => {
+          const isSelected = state.routes[state.index]?.name === name;
+          const color = isSelected ? 'accent' : 'muted';
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              label={title}
+              aria-selected={isSelected}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={title}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
+              <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+                <Icon icon={icon} color={color} />
+              </View>
+              <Text
+                variant="label"
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              >
+                {title}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      {TABS.map(({ name, title }) => (
+        <Tabs.Screen key={name} name={name} options={{ title }} />
       ))}
     </Tabs>
   );
 }
+
+const styles = StyleSheet.create((theme, runtime) => ({
+  bar: {
+    alignItems: 'center',
+    paddingBottom: runtime.insets.bottom,
+    borderTopWidth: 1,
+    borderTopColor: theme.colors.border,
+    backgroundColor: theme.colors.surface,
+  },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: 560 },
+  tab: { flex: 1, alignItems: 'center', paddingTop: theme.space.sm, paddingBottom: theme.space.xs },
+  indicator: {
+    paddingHorizontal: theme.space.lg,
+    paddingVertical: theme.space.xs,
+    borderRadius: theme.radius.pill,
+    backgroundColor: theme.colors.surface,
+  },
+  selectedIndicator: { backgroundColor: theme.colors.accentSoft },
+}));

@@ -158,9 +158,7 @@ export class AppDriver {
 
   /** Taps a tile on Home. */
   async openTool(title: string) {
-    await this.getButton(title)
-      .or(this.getButton(new RegExp(`^${title}, `)))
-      .click();
+    await this.page.getByRole('button', { name: `${title}, ` }).click();
   }
 
   async completeOnboarding(goals: string[] = []) {

@@ -12,7 +12,7 @@ const SCREENSHOT_DELAY_MS = 300;
 async function listAxeViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   return violations.flatMap(({ id, nodes }) =>
-    nodes.map((node) => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`),
+    nodes.map((node) => `${id}: ${node.html.replace(/ class="[^"]*"/g, '').slice(0, 200)}`),
   );
 }
 

@@ -17,12 +17,13 @@ const TABS: { name: string; title: string; icon: IconName }[] = [
   { name: 'settings', title: 'Settings', icon: 'settings' },
 ];
 
-function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+function TabBar({ state, navigateToTab }: BottomTabBarProps): ReactElement {
   return (
     <View role="navigation" style={styles.bar}>
       <View role="tablist" style={styles.tabs}>
         {TABS.map(({ name, title, icon }) => {
-          const isSelected = state.routes[state.index]?.name === name;
+          const route = state.routes.find((candidate) => candidate.name === name);
+          const isSelected = route === state.routes[state.index];
           const color = isSelected ? 'accent' : 'muted';
           return (
             <Touchable
@@ -32,7 +33,7 @@ function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
               aria-selected={isSelected}
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={title}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => route && navigateToTab(route.key)}
               style={styles.tab}
             >
               <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>

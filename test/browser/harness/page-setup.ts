@@ -27,6 +27,8 @@ export interface PageControls {
   readWidget: Widget['readSnapshot'];
   updateDevState: (changes: Partial<DevState>) => Promise<void>;
   setNetwork: (network: NetworkState) => void;
+  /** Chromium drops a media query's change event if a render reads `matches` just before it. */
+  dispatchMediaChanges: () => void;
 }
 
 declare global {
@@ -34,6 +36,14 @@ declare global {
 }
 
 export function setUpPage(options: PageOptions, cannedNetwork: CannedNetwork | null): void {
+  const mediaQueries: MediaQueryList[] = [];
+  const matchMedia = window.matchMedia.bind(window);
+  window.matchMedia = (query) => {
+    const mediaQuery = matchMedia(query);
+    mediaQueries.push(mediaQuery);
+    return mediaQuery;
+  };
+
   globalThis.adaptDevPlatform = async (platform, dev) => {
     const { database } = platform;
     const [versionRow] = await database.execute('PRAGMA user_version', []);
@@ -55,6 +65,10 @@ export function setUpPage(options: PageOptions, cannedNetwork: CannedNetwork | n
       executeSql: database.execute,
       readWidget: platform.widget.readSnapshot,
       updateDevState: (changes) => dev.update(changes),
+      dispatchMediaChanges() {
+        for (const query of [...mediaQueries])
+          query.dispatchEvent(new MediaQueryListEvent('change', { matches: query.matches }));
+      },
       setNetwork(state) {
         network = state;
         networkListeners.forEach((listener) => listener(state));

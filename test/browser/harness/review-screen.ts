@@ -47,6 +47,7 @@ async function saveScreenshots(page: Page, pathPrefix: string) {
 export async function reviewScreen(page: Page, name: string) {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
+    await page.evaluate(() => controls.dispatchMediaChanges());
     await page.evaluate(
       () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
     );

@@ -9,6 +9,7 @@ import {
   listCppFiles,
   ROOT_DIRECTORY,
 } from '../probe-host/compile-core';
+import { runCommand, UsageError } from './run-command';
 
 const SANITIZER_FLAGS = ['-g1', '-fno-omit-frame-pointer', '-fno-sanitize-recover=all'];
 
@@ -28,7 +29,7 @@ function runTests(sanitizers: string | null, includesIcmp: boolean): void {
 }
 
 function runFuzzer(durationSeconds: number): void {
-  if (!(durationSeconds >= 1)) throw new Error('--fuzz takes a number of seconds');
+  if (!(durationSeconds >= 1)) throw new UsageError('--fuzz takes a number of seconds');
   const executable = compileCore({
     fileName: 'core-fuzzer',
     compiler: 'clang++',
@@ -45,7 +46,7 @@ function runFuzzer(durationSeconds: number): void {
   ]);
 }
 
-try {
+await runCommand(async () => {
   const { values } = parseArgs({
     options: {
       sanitize: { type: 'boolean', default: false },
@@ -60,7 +61,4 @@ try {
       runTests(sanitizers, values.icmp);
     }
   }
-} catch (error) {
-  console.error((error as Error).message);
-  process.exitCode = 1;
-}
+});

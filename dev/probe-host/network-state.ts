@@ -1,3 +1,4 @@
+import { clearInterval, setInterval } from 'node:timers';
 import { getIpRange } from '../../src/net/address';
 import { isInSubnet } from '../../src/net/subnet';
 import type { NetworkState, Transport } from '../../src/ports/network';

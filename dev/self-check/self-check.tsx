@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { parseHttpUrl } from '../../src/net/http/url';
+import { parsePort } from '../../src/net/parsed';
 import type { Ports } from '../../src/ports/ports';
 import { Badge } from '../../src/ui/badge';
 import { Banner } from '../../src/ui/banner';
@@ -14,7 +15,6 @@ import { describeFixtures, formatReport, summarizeOutcomes } from './report';
 
 /** Unassigned in IANA's registry. */
 const DEFAULT_CLOSED_PORT = 4;
-const MAX_PORT = 65535;
 
 function OutcomeList({ outcomes }: { outcomes: CheckOutcome[] }): ReactElement {
   return (
@@ -47,14 +47,14 @@ export function SelfCheck({ ports }: { ports: Ports }): ReactElement {
 
   const server = serverText.trim() === '' ? null : parseHttpUrl(serverText);
   const serverError = server?.ok === false ? server.message : undefined;
-  const closedPort = Number(portText);
-  const isPortValid = Number.isInteger(closedPort) && closedPort >= 1 && closedPort <= MAX_PORT;
+  const closedPort = parsePort(portText);
 
   async function runSelfCheck(): Promise<void> {
+    if (!closedPort.ok) return;
     setOutcomes([]);
     setIsRunning(true);
     const fixtures = describeFixtures({
-      closedPort,
+      closedPort: closedPort.value,
       includesIcmp,
       server: server?.ok ? server.value : null,
     });
@@ -85,7 +85,7 @@ export function SelfCheck({ ports }: { ports: Ports }): ReactElement {
           kind="integer"
           label="Unused port on this device"
           value={portText}
-          error={isPortValid ? undefined : 'Enter a port from 1 to 65535.'}
+          error={closedPort.ok ? undefined : closedPort.message}
           isDisabled={isRunning}
           onChange={setPortText}
         />
@@ -97,7 +97,7 @@ export function SelfCheck({ ports }: { ports: Ports }): ReactElement {
         />
         <Button
           label={isRunning ? 'Checking…' : 'Run the self-check'}
-          isDisabled={isRunning || !isPortValid || serverError !== undefined}
+          isDisabled={isRunning || !closedPort.ok || serverError !== undefined}
           onPress={() => void runSelfCheck()}
         />
       </Card>

@@ -1,4 +1,4 @@
-import { clearInterval, setInterval } from 'node:timers';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { getIpRange } from '../../src/net/address';
 import { isInSubnet } from '../../src/net/subnet';
 import type { NetworkState, Transport } from '../../src/ports/network';
@@ -67,13 +67,18 @@ export function watchNetwork(
   readState: () => Promise<NetworkState>,
   onChange: () => void,
 ): Unsubscribe {
-  let previousJson: string | null = null;
-  async function checkState(): Promise<void> {
-    const json = await readState().then(JSON.stringify, () => previousJson);
-    if (json === previousJson) return;
-    previousJson = json;
-    onChange();
+  let isWatching = true;
+  async function pollState(): Promise<void> {
+    let previousJson: string | null = null;
+    while (isWatching) {
+      const json: string | null = await readState().then(JSON.stringify, () => previousJson);
+      if (json !== previousJson) onChange();
+      previousJson = json;
+      await sleep(POLL_INTERVAL_MS, undefined, { ref: false });
+    }
   }
-  const timer = setInterval(() => void checkState(), POLL_INTERVAL_MS).unref();
-  return () => clearInterval(timer);
+  void pollState();
+  return () => {
+    isWatching = false;
+  };
 }

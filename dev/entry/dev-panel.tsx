@@ -19,6 +19,7 @@ import {
   LOCATION_PERMISSIONS,
   STORE_ANSWERS,
 } from '../dev-protocol';
+import { SelfCheck } from '../self-check/self-check';
 import type { DevStore } from './dev-store';
 
 type ChoiceName = 'connection' | 'localNetworkPermission' | 'locationPermission' | 'storeAnswer';
@@ -112,6 +113,7 @@ export const DevPanel = observer(function DevPanel({
             <Text variant="monoSmall">{JSON.stringify(dev.widgetSnapshot, null, 2)}</Text>
           </Card>
         )}
+        <SelfCheck ports={ports} />
       </Sheet>
     </>
   );

@@ -1,4 +1,5 @@
 import { reaction } from 'mobx';
+import { Platform } from 'react-native';
 import { createClock } from '../../src/adapters/system-clock';
 import { createProbes } from '../../src/net/create-probes';
 import type { Clock } from '../../src/ports/clock';
@@ -32,7 +33,10 @@ function createShiftedClock(dev: DevStore): Clock {
 }
 
 async function loadPlatform(dev: DevStore): Promise<DevPlatform> {
-  return createBrowserPlatform(dev);
+  if (Platform.OS === 'web') return createBrowserPlatform(dev);
+  // Loaded late, because its native modules throw at import in a browser.
+  const { createPhonePlatform } = await import('../../src/adapters/phone-platform');
+  return createPhonePlatform();
 }
 
 export async function createDevPorts(dev: DevStore): Promise<Ports> {

@@ -1,5 +1,5 @@
 import { getIpFamily } from '../../net/address';
-import { formatCount, formatMs } from '../../text/numbers';
+import { formatMs } from '../../text/numbers';
 import { formatList } from '../../text/strings';
 import { dnsTool } from '../dns/tool';
 import { listNotices } from '../http/notices';

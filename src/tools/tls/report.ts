@@ -90,7 +90,7 @@ export function createChainTable({ inspection }: TlsResult): Table {
 
 export function createPemFile({ host, inspection }: TlsResult): SharedFile & { label: string } {
   return {
-    label: 'PEM',
+    label: 'Share as PEM',
     name: `${host.replace(/[^\w.-]/g, '-')}-chain.pem`,
     mimeType: 'application/x-pem-file',
     content: formatPem(inspection?.chain ?? []),

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { isIp } from '../../net/address';
 import { decodeName } from '../../net/host';
 import type { ResultViewProps } from '../../runs/tool-ui';
 import { formatInteger } from '../../text/numbers';
@@ -17,15 +18,27 @@ import { describeReplySource, rateExpiry } from './report';
 import { getRecord, type WhoisResult } from './result';
 import { explainStatuses } from './statuses';
 
-function ExpiryFigures({
-  daysLeft,
-  createdOn,
-}: {
+function MissingRecordNote({ subject }: { subject: string }): ReactElement {
+  const explanation = isIp(subject)
+    ? 'It has probably not been given to any network yet.'
+    : 'It can probably be bought from any registrar, though some names are reserved.';
+  return (
+    <Card>
+      <Text>The registry has no record of it. {explanation}</Text>
+    </Card>
+  );
+}
+
+interface ExpiryFiguresProps {
   daysLeft: number;
   createdOn: string | null;
-}): ReactElement {
+  isStored: boolean;
+}
+
+function ExpiryFigures({ daysLeft, createdOn, isStored }: ExpiryFiguresProps): ReactElement {
+  const label = daysLeft < 0 ? 'Days overdue' : 'Days left';
   const expiry = {
-    label: daysLeft < 0 ? 'Days overdue' : 'Days left',
+    label: isStored ? `${label} when checked` : label,
     value: formatInteger(Math.abs(daysLeft)),
     rating: rateExpiry(daysLeft),
   };
@@ -110,22 +123,15 @@ function RawReplies({ replies }: { replies: WhoisReply[] }): ReactElement | null
   );
 }
 
-export function WhoisView({ result }: ResultViewProps<WhoisResult>): ReactElement | null {
+export function WhoisView({ result, isStored }: ResultViewProps<WhoisResult>): ReactElement | null {
   const { answer, daysLeft } = result;
   if (answer === null) return null;
   const record = getRecord(result);
   return (
     <ResultPage>
-      {record === null && (
-        <Card>
-          <Text>
-            The registry has no record of it. A domain with no record can usually be bought from any
-            registrar, though some names are reserved.
-          </Text>
-        </Card>
-      )}
+      {record === null && <MissingRecordNote subject={answer.subject} />}
       {record && daysLeft !== null && (
-        <ExpiryFigures daysLeft={daysLeft} createdOn={record.createdOn} />
+        <ExpiryFigures daysLeft={daysLeft} createdOn={record.createdOn} isStored={isStored} />
       )}
       {record && <RecordDetails subject={answer.subject} record={record} />}
       {record?.kind === 'domain' && <NameServers record={record} />}

@@ -6,7 +6,7 @@ import { TestConnection, type TestServer } from './test-server';
 
 const IDLE_INTERVAL_MS = 30;
 /** Sampling goes on until it has both this duration and the minimum count. */
-export const IDLE_DURATION_MS = 600;
+const IDLE_DURATION_MS = 600;
 const MIN_IDLE_SAMPLE_COUNT = 5;
 /** Leaves room for the minimum count on a satellite link. */
 const IDLE_TIMEOUT_MS = 10_000;
@@ -26,12 +26,13 @@ export async function sampleLatency(
   onSample: (rttMs: number) => boolean,
 ): Promise<void> {
   let connection = await TestConnection.open(server);
+  const request = connection.encodeHead('GET', LATENCY_PATH);
   try {
     for (;;) {
       const sentAtMs = performance.now();
       const [head] = await Promise.all([
         connection.readHead(204),
-        connection.writeHead('GET', LATENCY_PATH),
+        connection.stream.write(request),
       ]);
       if (!onSample(performance.now() - sentAtMs)) return;
       await sleep(intervalMs, server.signal);

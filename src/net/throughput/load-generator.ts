@@ -2,17 +2,27 @@ import { MAX_PAYLOAD_BYTES } from '../../wire/speed';
 import { BackendError } from '../backend/backend-error';
 import { convertTransportError } from '../backend/client';
 import { choosePayloadBytes } from './payload-size';
+import type { ByteSample } from './rate';
 import { TestConnection, type TestServer } from './test-server';
-import type { ByteCounters, Transfer } from './transfers';
+import type { ByteListener, Transfer } from './transfers';
 
 /** Enough that one stream's recovery from loss leaves the link full. */
 const STREAM_COUNT = 4;
 /** Over all streams. Beyond it the path is broken rather than lossy. */
 const MAX_DROPPED_CONNECTIONS = 12;
 
+export interface ByteCounters {
+  /** Bytes that the receiving end is known to have. Only these count toward the rate. */
+  confirmedBytes: number;
+  /** Payload bytes received or handed to a socket, confirmed or not. */
+  transferredBytes: number;
+}
+
 /** Keeps the link to the test server full in one direction, and counts the bytes. */
 export class LoadGenerator {
   readonly counters: ByteCounters = { confirmedBytes: 0, transferredBytes: 0 };
+  /** Each stream's confirmed bytes over time. */
+  readonly streamSamples: ByteSample[][] = Array.from({ length: STREAM_COUNT }, () => []);
   private readonly startedAtMs = performance.now();
   private readonly server: TestServer;
   private readonly transfer: Transfer;
@@ -36,7 +46,22 @@ export class LoadGenerator {
    * that. The other streams run until `server.signal` aborts.
    */
   runStreams(): Promise<void> {
-    return Promise.race(Array.from({ length: STREAM_COUNT }, () => this.runStream()));
+    return Promise.race(
+      this.streamSamples.map((samples) => this.runStream(this.createListener(samples))),
+    );
+  }
+
+  private createListener(samples: ByteSample[]): ByteListener {
+    return {
+      onTransferred: (increment) => {
+        this.counters.transferredBytes += increment;
+      },
+      onConfirmed: (increment) => {
+        this.counters.confirmedBytes += increment;
+        const byteCount = (samples.at(-1)?.byteCount ?? 0) + increment;
+        samples.push({ elapsedMs: this.getElapsedMs(), byteCount });
+      },
+    };
   }
 
   private hasUnreservedBytes(): boolean {
@@ -54,11 +79,11 @@ export class LoadGenerator {
     return byteCount;
   }
 
-  private async runStream(): Promise<void> {
+  private async runStream(listener: ByteListener): Promise<void> {
     while (this.hasUnreservedBytes()) {
       const connection = await TestConnection.open(this.server);
       try {
-        await this.runConnection(connection);
+        await this.runConnection(connection, listener);
       } finally {
         connection.stream.close();
       }
@@ -66,8 +91,8 @@ export class LoadGenerator {
   }
 
   /** Resolves when the bytes are used up, or when the stream needs a new connection. */
-  private async runConnection(connection: TestConnection): Promise<void> {
-    const { transfer, counters } = this;
+  private async runConnection(connection: TestConnection, listener: ByteListener): Promise<void> {
+    const { transfer } = this;
     const pendingSizes: number[] = [];
     let lastWrite = Promise.resolve();
 
@@ -76,7 +101,7 @@ export class LoadGenerator {
       while (pendingSizes.length < depth && this.hasUnreservedBytes()) {
         const byteCount = this.reservePayload();
         pendingSizes.push(byteCount);
-        lastWrite = lastWrite.then(() => transfer.sendRequest(connection, byteCount, counters));
+        lastWrite = lastWrite.then(() => transfer.sendRequest(connection, byteCount, listener));
         // A failed write also fails the read below, which may first find the reason, such as a 413.
         lastWrite.catch(() => undefined);
       }
@@ -84,7 +109,7 @@ export class LoadGenerator {
       const byteCount = pendingSizes.shift();
       if (byteCount === undefined) return;
       try {
-        const { isReusable } = await transfer.readResponse(connection, byteCount, counters);
+        const { isReusable } = await transfer.readResponse(connection, byteCount, listener);
         if (isReusable) continue;
         this.canPipeline = false;
       } catch (error) {

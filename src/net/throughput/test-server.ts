@@ -4,7 +4,7 @@ import { createStatusError } from '../backend/backend-error';
 import { convertTransportError, getBackendUrl, type Backend } from '../backend/client';
 import { openHttpConnection } from '../http/connection';
 import { fetchHttpText } from '../http/request';
-import { writeRequestHead, type RequestHead } from '../http/request-head';
+import { encodeRequestHead, type RequestHead } from '../http/request-head';
 import { readResponseHead, type ResponseHead } from '../http/response-head';
 
 /** Allows two lost SYNs, which are retransmitted after one and three seconds. */
@@ -52,16 +52,12 @@ export class TestConnection {
     return new TestConnection(server, stream);
   }
 
-  writeHead(
+  encodeHead(
     method: RequestHead['method'],
     path: string,
     headers?: RequestHead['headers'],
-  ): Promise<void> {
-    return writeRequestHead(this.stream, {
-      method,
-      url: getBackendUrl(this.server, path),
-      headers,
-    });
+  ): Uint8Array {
+    return encodeRequestHead({ method, url: getBackendUrl(this.server, path), headers });
   }
 
   /** Throws a `BackendError` for any other status. */

@@ -3,20 +3,15 @@ import { BackendError } from '../backend/backend-error';
 import { convertTransportError } from '../backend/client';
 import { calculateMedian } from '../icmp/statistics';
 import { sampleLatency } from './latency';
-import { LoadGenerator } from './load-generator';
-import {
-  discardWarmUp,
-  estimateMbps,
-  isRateSteady,
-  type ByteSample,
-  type RateEstimate,
-} from './rate';
+import { LoadGenerator, type ByteCounters } from './load-generator';
+import { discardWarmUp, estimateMbps, isRateSteady, type RateEstimate } from './rate';
 import type { TestServer } from './test-server';
-import { TRANSFERS, type ByteCounters, type Direction } from './transfers';
+import { TRANSFERS, type Direction } from './transfers';
 
-/** Native transfers report their progress this often. */
-const SAMPLE_INTERVAL_MS = 50;
-const LOADED_LATENCY_INTERVAL_MS = 100;
+/** As often as a screen redraws. */
+const SAMPLE_INTERVAL_MS = 100;
+/** Rare enough that the probes take under 1% of a 1 Mbit/s link. */
+const LOADED_LATENCY_INTERVAL_MS = 250;
 
 export interface ThroughputMeasurement extends ByteCounters, RateEstimate {
   /** The median round trip on a separate connection, after the warm-up. */
@@ -42,14 +37,12 @@ export async function measureThroughput(
   const controller = new AbortController();
   const signal = AbortSignal.any([controller.signal, ...(server.signal ? [server.signal] : [])]);
   const load = new LoadGenerator({ ...server, signal }, TRANSFERS[direction], maxBytes);
-  const byteSamples: ByteSample[] = [{ elapsedMs: 0, byteCount: 0 }];
   const latencySamples: { elapsedMs: number; rttMs: number }[] = [];
   const estimates: RateEstimate[] = [];
 
   function takeMeasurement(): ThroughputMeasurement {
     const elapsedMs = load.getElapsedMs();
-    byteSamples.push({ elapsedMs, byteCount: load.counters.confirmedBytes });
-    const estimate = { elapsedMs, mbps: estimateMbps(byteSamples) };
+    const estimate = { elapsedMs, mbps: estimateMbps(load.streamSamples, elapsedMs) };
     estimates.push(estimate);
     const loadedLatencyMs = calculateMedian(
       discardWarmUp(latencySamples).map(({ rttMs }) => rttMs),

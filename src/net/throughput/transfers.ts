@@ -11,11 +11,10 @@ import type { TestConnection } from './test-server';
 
 export type Direction = 'download' | 'upload';
 
-export interface ByteCounters {
-  /** Payload bytes that the receiving end is known to have. Only these count toward the rate. */
-  confirmedBytes: number;
-  /** Payload bytes received or handed to a socket, confirmed or not. */
-  transferredBytes: number;
+/** Receives one stream's increments. `ByteCounters` defines the two kinds. */
+export interface ByteListener {
+  onConfirmed: (byteCount: number) => void;
+  onTransferred: (byteCount: number) => void;
 }
 
 /** How one payload travels in one direction. */
@@ -25,11 +24,11 @@ export interface Transfer {
   payloadDurationMs: number;
   /** Requests in flight on a stream. Above one, it does not idle for a round trip between them. */
   pipelineDepth: number;
-  sendRequest(connection: TestConnection, byteCount: number, counters: ByteCounters): Promise<void>;
+  sendRequest(connection: TestConnection, byteCount: number, listener: ByteListener): Promise<void>;
   readResponse(
     connection: TestConnection,
     byteCount: number,
-    counters: ByteCounters,
+    listener: ByteListener,
   ): Promise<{ isReusable: boolean }>;
 }
 
@@ -38,20 +37,21 @@ const download: Transfer = {
   payloadDurationMs: 500,
   pipelineDepth: 2,
 
-  sendRequest: (connection, byteCount) =>
-    connection.writeHead('GET', `${DOWNLOAD_PATH}?bytes=${byteCount}`, {
-      'Accept-Encoding': 'identity',
-    }),
+  async sendRequest(connection, byteCount) {
+    const path = `${DOWNLOAD_PATH}?bytes=${byteCount}`;
+    const head = connection.encodeHead('GET', path, { 'Accept-Encoding': 'identity' });
+    await connection.stream.write(head);
+  },
 
-  async readResponse(connection, byteCount, counters) {
+  async readResponse(connection, byteCount, listener) {
     const { headers, contentLength, isKeepAlive } = await connection.readHead(200);
     const isPayload = getHeader(headers, 'content-type') === PAYLOAD_CONTENT_TYPE;
     if (!isPayload || (contentLength ?? byteCount) < byteCount) {
       throw new BackendError('invalid-response', `Response is not a payload of ${byteCount} bytes`);
     }
     const isComplete = await connection.discardBody(byteCount, (increment) => {
-      counters.confirmedBytes += increment;
-      counters.transferredBytes += increment;
+      listener.onConfirmed(increment);
+      listener.onTransferred(increment);
     });
     if (!isComplete) throw new HttpError('body-incomplete', 'Stream ended inside a payload');
     // A proxy that compresses or chunks random bytes only lengthens them. The excess is left unread.
@@ -59,28 +59,31 @@ const download: Transfer = {
   },
 };
 
+function encodeUploadHead(connection: TestConnection, byteCount: number): Uint8Array {
+  return connection.encodeHead('POST', UPLOAD_PATH, {
+    'Content-Type': PAYLOAD_CONTENT_TYPE,
+    'Content-Length': String(byteCount),
+  });
+}
+
 /** Payloads are short, because none of one counts until the server confirms all of it. */
 const upload: Transfer = {
-  minPayloadBytes: 8 * 1024,
+  minPayloadBytes: 4 * 1024,
   payloadDurationMs: 200,
   pipelineDepth: 4,
 
-  async sendRequest(connection, byteCount, counters) {
-    await connection.writeHead('POST', UPLOAD_PATH, {
-      'Content-Type': PAYLOAD_CONTENT_TYPE,
-      'Content-Length': String(byteCount),
-    });
-    await connection.writeRandomBody(byteCount, (increment) => {
-      counters.transferredBytes += increment;
-    });
+  async sendRequest(connection, byteCount, listener) {
+    await connection.stream.write(encodeUploadHead(connection, byteCount));
+    await connection.writeRandomBody(byteCount, listener.onTransferred);
   },
 
-  async readResponse(connection, byteCount, counters) {
+  async readResponse(connection, byteCount, listener) {
     const { headers, isKeepAlive } = await connection.readHead(204);
     if (getHeader(headers, RECEIVED_BYTES_HEADER) !== String(byteCount)) {
       throw new BackendError('invalid-response', `Response does not confirm ${byteCount} bytes`);
     }
-    counters.confirmedBytes += byteCount;
+    // The head arrived too. With the small payloads of a slow link it is up to 4% of the traffic.
+    listener.onConfirmed(encodeUploadHead(connection, byteCount).length + byteCount);
     return { isReusable: isKeepAlive };
   },
 };

@@ -53,11 +53,11 @@ function PhaseGauge(
   const reading = getReading(result, phase);
   const note = describePhase(props, phase);
   const valueText =
-    reading.value === null ? 'not measured' : `${formatMeasurement(reading.value)} ${reading.unit}`;
+    reading.value === null ? 'Not measured' : `${formatMeasurement(reading.value)} ${reading.unit}`;
   return (
     <CopyTouchable
       value={valueText}
-      label={`${PHASE_TITLES[phase]}: ${valueText}${note === null ? '' : `, ${note}`}`}
+      label={`${valueText}, ${PHASE_TITLES[phase]}${note === null ? '' : `, ${note}`}`}
       style={styles.phaseGauge}
     >
       <Gauge reading={reading} width={width} />

@@ -10,7 +10,7 @@ import { getMaxPayloadBytes } from './data-limit';
 import type { SpeedEvent } from './result';
 
 /** For each direction. With the latency phase, a whole run stays under twelve seconds. */
-const MIN_DURATION_MS = 3500;
+const MIN_DURATION_MS = 4000;
 const MAX_DURATION_MS = 5000;
 /** Handshakes and slow start take a fixed number of round trips, so a distant server needs longer. */
 const MIN_ROUND_TRIP_COUNT = 25;

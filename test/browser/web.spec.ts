@@ -97,9 +97,7 @@ test.describe('against real servers', () => {
     await app.press('Run');
 
     await expect(app.summary).toHaveText(/^200 OK in .+, after 1 redirect$/);
-    await expect(
-      app.getButton(/^Timing: DNS .+, Connect .+, TLS .+, First byte .+, Total/),
-    ).toHaveCount(2);
+    await expect(app.getButton(/^Timing: Connect .+, TLS .+, First byte .+, Total/)).toHaveCount(2);
     await expect(app.getButton('Set-Cookie: id=[hidden]; HttpOnly')).toBeVisible();
     await app.reviewScreen('http');
   });

@@ -3,7 +3,7 @@ import { hasProbeErrorCode } from '../../ports/probe-error';
 import type { Cancellable, ProbePrimitives } from '../../ports/probe-primitives';
 import type { ByteStream, StreamRequest } from '../../ports/stream';
 import { sleep } from '../abort';
-import { getIpFamily } from '../address';
+import { getIpFamily, isIp } from '../address';
 
 /** RFC 8305's recommended delay before the next address is tried alongside the last. */
 const ATTEMPT_DELAY_MS = 250;
@@ -23,7 +23,7 @@ export interface ConnectOptions extends Cancellable {
 export interface HostConnection {
   stream: ByteStream;
   ip: string;
-  /** Null when `ip` was given. */
+  /** Null when the host is an IP literal or `ip` was given. */
   dnsMs: number | null;
   /** Time spent on other addresses before the attempt that succeeded started. */
   fallbackMs: number;
@@ -100,7 +100,7 @@ export async function connectHost(
 
   const startedAtMs = performance.now();
   const resolvedIps = await primitives.resolveHost(host, { family, signal });
-  const dnsMs = performance.now() - startedAtMs;
+  const dnsMs = isIp(host) ? null : performance.now() - startedAtMs;
   const ips = [...new Set(interleaveFamilies(resolvedIps))].slice(0, MAX_ATTEMPT_COUNT);
   return { ...(await raceAddresses(primitives, ips, request)), dnsMs };
 }

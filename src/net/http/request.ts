@@ -17,7 +17,7 @@ export interface HttpTiming {
   tlsMs: number | null;
   /** From sending the request to the first byte of the response. */
   firstByteMs: number | null;
-  /** From the start of name resolution. */
+  /** The phases and the body's transfer, without this client's own work between phases. */
   totalMs: number;
 }
 
@@ -67,9 +67,9 @@ export function sendHttpRequest(
 
   // `runWithTimeout` aborts its signal when the task settles, which closes the stream.
   return runWithTimeout(timeoutMs, request.signal, async (signal) => {
-    const startedAtMs = performance.now();
     const connection = await openHttpConnection(primitives, url, { ip, family, timeoutMs, signal });
     const { stream } = connection;
+    const connectionTiming = getConnectionTiming(connection);
 
     const sentAtMs = performance.now();
     await writeRequestHead(stream, { url, method, headers });
@@ -82,9 +82,9 @@ export function sendHttpRequest(
       localIp: stream.localIp,
       tls: stream.tls,
       timing: {
-        ...getConnectionTiming(connection),
+        ...connectionTiming,
         firstByteMs: received.firstByteAtMs - sentAtMs,
-        totalMs: performance.now() - startedAtMs,
+        totalMs: connectionTiming.totalMs + performance.now() - sentAtMs,
       },
     });
     request.onHead?.(describeResponse());

@@ -1,9 +1,11 @@
 import { getIpFamily } from '../../net/address';
+import type { FailureText } from '../../runs/run-failure';
 import { formatMs } from '../../text/numbers';
 import { formatList } from '../../text/strings';
 import { dnsTool } from '../dns/tool';
 import { listNotices } from '../http/notices';
 import { httpTool } from '../http/tool';
+import type { TlsInspection } from '../tls/result';
 import { tlsTool } from '../tls/tool';
 import { whoisTool } from '../whois/tool';
 import type { Evidence, EvidenceOf, Finding, Topic } from './result';
@@ -32,6 +34,10 @@ function createFinding(
     isUnchecked: false,
     evidence,
   };
+}
+
+function judgeFailure({ message, advice }: FailureText): Judgment {
+  return { tone: 'bad', title: message, advice };
 }
 
 export function createUncheckedFinding(
@@ -70,11 +76,7 @@ export function createDnsFinding(
     return createFinding(evidence, null, { tone: 'neutral', title: 'Name not in DNS', advice });
   }
   if (failure) {
-    return createFinding(evidence, null, {
-      tone: 'bad',
-      title: failure.message,
-      advice: failure.advice,
-    });
+    return createFinding(evidence, null, judgeFailure(failure));
   }
   const ips = listDnsAddresses(evidence);
   const summary = dnsTool.summarizeResult(result, 'success');
@@ -107,42 +109,30 @@ export function createConnectionFinding(result: EvidenceOf<'connection'>['result
   return createFinding({ kind: 'connection', result, failure: null }, ip, judgments[state]);
 }
 
+function getCertificateAdvice({
+  verdicts: { trust, name, dates },
+  faults,
+}: TlsInspection): string | undefined {
+  if (name.tone === 'bad') return name.reason;
+  if (dates.status === 'not-yet-valid')
+    return 'Check the date on this device, and where the certificate was made.';
+  if (dates.status === 'expired' || dates.status === 'expiring') {
+    return 'Renew the certificate, and make sure that the server on this address uses the new one.';
+  }
+  return faults[0]?.reason ?? (trust.tone === 'bad' ? trust.reason : undefined);
+}
+
 export function createTlsFinding(evidence: EvidenceOf<'tls'>, ip: string): Finding {
   const { result, failure } = evidence;
-  if (failure)
-    return createFinding(evidence, ip, {
-      tone: 'bad',
-      title: failure.message,
-      advice: failure.advice,
-    });
+  if (failure) return createFinding(evidence, ip, judgeFailure(failure));
   const { tone, text } = tlsTool.summarizeResult(result, 'success');
-  const verdicts = Object.values(result.inspection?.verdicts ?? {});
-  const cause = verdicts.find((verdict) => verdict.tone === tone) ?? result.inspection?.faults[0];
-  const advice = tone === 'good' ? undefined : cause?.reason;
+  const advice = result.inspection ? getCertificateAdvice(result.inspection) : undefined;
   return createFinding(evidence, ip, { tone, title: `Certificate: ${text.toLowerCase()}`, advice });
 }
 
-/** `isCertificateChecked` says that a TLS finding already reports a rejection at the first hop. */
-export function createHttpFinding(
-  evidence: EvidenceOf<'http'>,
-  ip: string,
-  isCertificateChecked: boolean,
-): Finding {
+export function createHttpFinding(evidence: EvidenceOf<'http'>, ip: string): Finding {
   const { result, failure } = evidence;
-  if (failure)
-    return createFinding(evidence, ip, {
-      tone: 'bad',
-      title: failure.message,
-      advice: failure.advice,
-    });
-  if (
-    isCertificateChecked &&
-    result.outcome === 'certificate-rejected' &&
-    result.hops.length === 1
-  ) {
-    const reason = 'No request is sent while the certificate is rejected.';
-    return { ...createUncheckedFinding('http', reason, ip), evidence };
-  }
+  if (failure) return createFinding(evidence, ip, judgeFailure(failure));
   const { tone, text } = httpTool.summarizeResult(result, 'success');
   const advice = listNotices(result).find((notice) => notice.tone !== 'neutral')?.message;
   const title = result.outcome === 'answered' ? `Page answers ${text}` : text;

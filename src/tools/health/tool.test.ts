@@ -21,7 +21,7 @@ import { getIpFamily } from '../../net/address';
 import { RECORD_TYPE_CODES } from '../../net/dns/record-types';
 import { DAY_MS, formatLocalDay } from '../../text/time';
 import { WHOIS_PATH, type WhoisResponse } from '../../wire/whois';
-import { MAX_ADDRESS_COUNT } from './run';
+import { MAX_ADDRESS_COUNT } from './address-checks';
 import { healthTool } from './tool';
 
 const IPV4 = '192.0.2.1';
@@ -252,6 +252,10 @@ describe('a free user', () => {
   it('learns of a bad certificate from the page when the TLS step is used up', async () => {
     const { summary } = await checkAsFreeUser(expiredServer, ['tls']);
     expect(summary).toEqual({ text: 'Certificate rejected: expired 3 days ago', tone: 'bad' });
+  });
+
+  it('pays no HTTP run when no certificate is valid', async () => {
+    expect((await checkAsFreeUser(expiredServer)).usedUpTools).toEqual(['tls', 'whois']);
   });
 
   it('pays no TLS or HTTP run for a server that is down', async () => {

@@ -22,6 +22,7 @@ import {
   MAX_REDIRECT_COUNT,
   RUN_TIMEOUT_MS,
 } from './limits';
+import { START_DELAY_MS } from './run';
 import { httpTool } from './tool';
 
 const OK_RESPONSE = formatResponse('200 OK', [], 'hello');
@@ -57,7 +58,7 @@ async function inspectSlowSite(routes: Routes, elapsedMs: number) {
   vi.useFakeTimers();
   const { primitives } = createNetwork(routes);
   const run = await startTool(httpTool, { target: 'example.com' }, primitives);
-  await vi.advanceTimersByTimeAsync(elapsedMs);
+  await vi.advanceTimersByTimeAsync(START_DELAY_MS + elapsedMs);
   const entry = await run.waitForEnd();
   expect(primitives.getOpenSocketCount()).toBe(0);
   return entry;
@@ -134,6 +135,19 @@ describe('redirects', () => {
   it('does not follow another scheme', async () => {
     const { summary } = await inspectSite({ '/': formatRedirect('myapp://open') });
     expect(summary.text).toBe('Redirect not followed');
+  });
+
+  it('keeps the earlier hops when it is stopped at one that stalls', async () => {
+    vi.useFakeTimers();
+    const { primitives } = createNetwork({ '/': formatRedirect('/stall'), '/stall': '' });
+    const run = await startTool(httpTool, { target: 'example.com' }, primitives);
+    await vi.advanceTimersByTimeAsync(2000);
+    run.stop();
+    expect(await run.waitForEnd()).toMatchObject({
+      status: 'cancelled',
+      summary: { text: 'No final answer after 1 redirect' },
+    });
+    expect(primitives.getOpenSocketCount()).toBe(0);
   });
 
   it('keeps the earlier hops when a later one fails', async () => {

@@ -1,4 +1,5 @@
 import { X509Certificate } from 'node:crypto';
+import { rootCertificates } from 'node:tls';
 import { describe, expect, it } from 'vitest';
 import { createAuthority, createCertificate } from '../../../test/support/certificates';
 import { MAX_CERTIFICATE_BYTES, parseCertificate } from './parse-certificate';
@@ -20,6 +21,17 @@ describe('parseCertificate', () => {
       key: { algorithm: 'EC', curve: 'P-256', bitCount: 256 },
       signatureAlgorithm: 'ECDSA with SHA-256',
       isCa: false,
+    });
+  });
+
+  it('reads the same RSA key size as OpenSSL', () => {
+    const expected = rootCertificates
+      .map((pem) => new X509Certificate(pem))
+      .find(({ publicKey }) => publicKey.asymmetricKeyType === 'rsa')!;
+    expect(parseCertificate(expected.raw).fields?.key).toEqual({
+      algorithm: 'RSA',
+      bitCount: expected.publicKey.asymmetricKeyDetails?.modulusLength,
+      curve: null,
     });
   });
 

@@ -90,12 +90,11 @@ function judgeDates(path: PathEntry[], { system, nowMs }: ChainEvidence): Verdic
 }
 
 function explainDistrust(path: PathEntry[], trustError: string | null): string {
-  const systemReason = trustError ? `The system says: ${sanitizeLine(trustError)}` : '';
-  const last = path.at(-1)?.fields;
-  if (!last || !UNKNOWN_ISSUER_PATTERN.test(trustError ?? '')) {
-    return `This device rejected the chain. ${systemReason}`.trim();
-  }
-  return `The chain ends at “${getShortName(last.issuer)}”, which is not a root that this device trusts. ${systemReason}`;
+  if (!trustError) return 'This device rejected the chain.';
+  const lastCertificate = path.at(-1)?.fields;
+  return lastCertificate && UNKNOWN_ISSUER_PATTERN.test(trustError)
+    ? `The chain ends at “${getShortName(lastCertificate.issuer)}”, which is not a root that this device trusts.`
+    : `This device rejected the chain. Its reason: ${sanitizeLine(trustError)}`;
 }
 
 function judgeTrust(

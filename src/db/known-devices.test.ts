@@ -6,7 +6,7 @@ import {
 } from '../../dev/node-sqlite';
 import { listKnownNetworks, MAX_KNOWN_NETWORKS, saveKnownNetwork } from './known-devices';
 import { migrateDatabase } from './migrate';
-import { knownDevices, type KnownNetwork } from './schema/known-devices';
+import type { KnownNetwork } from './schema/known-devices';
 
 const SUBNET = '192.168.0.0/22';
 
@@ -73,19 +73,19 @@ function createNetwork(lastScanAt: number, deviceCount = 1): KnownNetwork {
 }
 
 describe('known networks', () => {
-  test('stores a network of 1,000 devices', async () => {
+  test('replaces the devices of a network that is saved again', async () => {
     const database = await openMemoryDatabase();
+    await saveKnownNetwork(database, createNetwork(1));
     await saveKnownNetwork(database, createNetwork(1, 1000));
     expect(await listKnownNetworks(database, SUBNET)).toEqual([createNetwork(1, 1000)]);
   });
 
-  test('forgets the network scanned longest ago, with its devices', async () => {
+  test('forgets the network scanned longest ago', async () => {
     const database = await openMemoryDatabase();
     for (let scanTime = 0; scanTime <= MAX_KNOWN_NETWORKS; scanTime += 1) {
       await saveKnownNetwork(database, createNetwork(scanTime));
     }
     expect((await listKnownNetworks(database, SUBNET)).at(-1)?.id).toBe('network-1');
-    expect(await database.select().from(knownDevices)).toHaveLength(MAX_KNOWN_NETWORKS);
   });
 
   test('opens a database made by the first migration alone, with all of its rows', async () => {

@@ -1,9 +1,7 @@
 import { desc, eq, notInArray } from 'drizzle-orm';
-import { splitIntoChunks } from '../net/chunks';
 import type { Database } from './database';
 import {
   deviceNames,
-  knownDevices,
   knownNetworks,
   type DeviceName,
   type KnownNetwork,
@@ -11,54 +9,25 @@ import {
 
 /** Beyond this, the network that was scanned longest ago is forgotten. */
 export const MAX_KNOWN_NETWORKS = 50;
-/** At ten columns, this stays under the 999 parameters that any SQLite build allows. */
-const ROWS_PER_INSERT = 90;
 
 /** Returns the networks that use `subnet`, the most recently scanned first. */
-export async function listKnownNetworks(
-  database: Database,
-  subnet: string,
-): Promise<KnownNetwork[]> {
-  const networks = await database
+export function listKnownNetworks(database: Database, subnet: string): Promise<KnownNetwork[]> {
+  return database
     .select()
     .from(knownNetworks)
     .where(eq(knownNetworks.subnet, subnet))
     .orderBy(desc(knownNetworks.lastScanAt));
-  return Promise.all(
-    networks.map(async (network) => {
-      const rows = await database
-        .select()
-        .from(knownDevices)
-        .where(eq(knownDevices.networkId, network.id));
-      return {
-        ...network,
-        devices: rows.map(({ id: _id, networkId: _networkId, ...device }) => device),
-      };
-    }),
-  );
 }
 
-/** Replaces the network and its devices in one transaction. */
-export async function saveKnownNetwork(
-  database: Database,
-  { devices, ...network }: KnownNetwork,
-): Promise<void> {
-  const rows = devices.map((device) => ({ ...device, networkId: network.id }));
+export async function saveKnownNetwork(database: Database, network: KnownNetwork): Promise<void> {
   const keptIds = database
     .select({ id: knownNetworks.id })
     .from(knownNetworks)
     .orderBy(desc(knownNetworks.lastScanAt))
     .limit(MAX_KNOWN_NETWORKS);
   await database.batch([
-    database
-      .insert(knownNetworks)
-      .values(network)
-      .onConflictDoUpdate({ target: knownNetworks.id, set: network }),
-    database.delete(knownDevices).where(eq(knownDevices.networkId, network.id)),
-    ...splitIntoChunks(rows, ROWS_PER_INSERT).map((chunk) =>
-      database.insert(knownDevices).values(chunk),
-    ),
-    database.delete(knownDevices).where(notInArray(knownDevices.networkId, keptIds)),
+    database.delete(knownNetworks).where(eq(knownNetworks.id, network.id)),
+    database.insert(knownNetworks).values(network),
     database.delete(knownNetworks).where(notInArray(knownNetworks.id, keptIds)),
   ]);
 }

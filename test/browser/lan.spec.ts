@@ -35,7 +35,8 @@ test("a device's shortcuts open Ping, Port scan and Wake-on-LAN, filled in", asy
   page,
 }) => {
   await scanHomeNetwork(app);
-  await app.press(/^STUDY-PC, /);
+  await app.press(/^STUDY-PC/);
+  await app.reviewScreen('lan-device');
 
   for (const [shortcut, field, expected] of [
     ['Ping', 'Host', '192.168.1.24'],
@@ -53,7 +54,7 @@ test('a named device keeps its name at a new address, and the move is listed', a
   page,
 }) => {
   await scanHomeNetwork(app);
-  await app.press(/^STUDY-PC, /);
+  await app.press(/^STUDY-PC/);
   await app.press('Rename');
   await app.getField('Device name').fill('Kim’s desktop');
   await app.press('Save');
@@ -67,6 +68,7 @@ test('a named device keeps its name at a new address, and the move is listed', a
   });
   await app.press('Run');
 
-  await expect(app.getButton('Moved: Kim’s desktop, 192.168.1.5')).toBeVisible();
-  await expect(app.getButton('New: Unknown device, 192.168.1.24')).toBeVisible();
+  await expect(app.getButton('Kim’s desktop 192.168.1.5 Was 192.168.1.24 Moved')).toBeVisible();
+  await expect(app.getButton('Unknown device 192.168.1.24 New')).toBeVisible();
+  await app.reviewScreen('lan');
 });

@@ -1,4 +1,18 @@
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+/** As of the last scan that found the device. Times are milliseconds since the Unix epoch. */
+export interface KnownDevice {
+  identities: string[];
+  ip: string;
+  hostname: string | null;
+  name: string | null;
+  kind: string;
+  isRouter: boolean;
+  /** Whether the last scan of its address found it. */
+  isPresent: boolean;
+  firstSeenAt: number;
+  lastSeenAt: number;
+}
 
 /** A network is recognized by the identities of its devices, and never by its Wi-Fi name. */
 export const knownNetworks = sqliteTable('known_networks', {
@@ -7,29 +21,11 @@ export const knownNetworks = sqliteTable('known_networks', {
   /** The CIDR ranges that a scan has covered to its end. Only there can a device be new. */
   scannedRanges: text('scanned_ranges', { mode: 'json' }).$type<string[]>().notNull(),
   lastScanAt: integer('last_scan_at').notNull(),
+  /** One column, because every scan reads and replaces all of them. */
+  devices: text('devices', { mode: 'json' }).$type<KnownDevice[]>().notNull(),
 });
 
-export const knownDevices = sqliteTable(
-  'known_devices',
-  {
-    id: integer('id').primaryKey(),
-    networkId: text('network_id').notNull(),
-    identities: text('identities', { mode: 'json' }).$type<string[]>().notNull(),
-    // The next five are as of the last scan that found the device.
-    ip: text('ip').notNull(),
-    hostname: text('hostname'),
-    name: text('name'),
-    kind: text('kind').notNull(),
-    isRouter: integer('is_router', { mode: 'boolean' }).notNull(),
-    /** Whether the last scan of its address found it. */
-    isPresent: integer('is_present', { mode: 'boolean' }).notNull(),
-    firstSeenAt: integer('first_seen_at').notNull(),
-    lastSeenAt: integer('last_seen_at').notNull(),
-  },
-  (table) => [index('known_devices_network_id').on(table.networkId)],
-);
-
-/** Names that the user gave. They belong to identities, so they outlive the rows above. */
+/** Names that the user gave. They belong to identities, so they outlive a forgotten network. */
 export const deviceNames = sqliteTable('device_names', {
   id: text('id').primaryKey(),
   name: text('name').notNull(),
@@ -38,6 +34,5 @@ export const deviceNames = sqliteTable('device_names', {
   neighborIdentities: text('neighbor_identities', { mode: 'json' }).$type<string[]>().notNull(),
 });
 
-export type KnownDevice = Omit<typeof knownDevices.$inferSelect, 'id' | 'networkId'>;
-export type KnownNetwork = typeof knownNetworks.$inferSelect & { devices: KnownDevice[] };
+export type KnownNetwork = typeof knownNetworks.$inferSelect;
 export type DeviceName = typeof deviceNames.$inferSelect;

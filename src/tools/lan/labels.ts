@@ -22,6 +22,21 @@ export const ROLE_LABELS = { router: 'Router', self: 'This phone' };
 export const CHANGE_LABELS = { new: 'New', returned: 'Back', moved: 'Moved' };
 export const NOT_ANSWERING_LABEL = 'Seen, not answering';
 
+/** Apple devices announce an identifier such as "AudioAccessory5,1", keyed here without numbers. */
+const APPLE_PRODUCT_NAMES = new Map([
+  ['AppleTV', 'Apple TV'],
+  ['AudioAccessory', 'HomePod'],
+  ['iMac', 'iMac'],
+  ['iPad', 'iPad'],
+  ['iPhone', 'iPhone'],
+  ['Mac', 'Mac'],
+  ['MacBook', 'MacBook'],
+  ['MacBookAir', 'MacBook Air'],
+  ['MacBookPro', 'MacBook Pro'],
+  ['Macmini', 'Mac mini'],
+  ['MacPro', 'Mac Pro'],
+]);
+
 type TitledDevice = Pick<LanDevice, 'customName' | 'name' | 'kind'> &
   Partial<Pick<LanDevice, 'role'>>;
 
@@ -41,6 +56,8 @@ export function listServiceLabels({ services }: LanDevice): string[] {
 
 /** The maker and the model, without repeating a maker that the model starts with. */
 export function describeProduct({ manufacturer, vendor, model }: LanDevice): string | null {
+  const appleProductName = APPLE_PRODUCT_NAMES.get(model?.replace(/\d+,\d+$/, '') ?? '');
+  if (appleProductName !== undefined) return appleProductName;
   const maker = manufacturer ?? vendor;
   if (maker === null || model === null) return model ?? maker;
   const [brand = ''] = maker.toLowerCase().split(/[\s,]/);

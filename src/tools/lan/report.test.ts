@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { createTestDevice, createTestResult } from '../../../test/support/lan-result';
+import { describeProduct } from './labels';
 import { createLanTable, formatLanText, summarizeLanResult } from './report';
 import { reduceLanEvents } from './result';
 import { searchDevices } from './search';
@@ -31,7 +32,7 @@ const RESULT = createTestResult([PRINTER, SILENT_DEVICE], {
 
 describe('the report', () => {
   test('counts new and gone devices in the summary', () => {
-    expect(summarizeLanResult(RESULT, 'success').text).toBe('2 devices found, 1 new and 1 gone');
+    expect(summarizeLanResult(RESULT, 'success').text).toBe('2 devices, 1 new, 1 gone');
   });
 
   test('says in the text that a device is only seen', () => {
@@ -49,6 +50,16 @@ describe('the report', () => {
       { Name: null, 'Response time (ms)': null, Status: 'Seen, not answering' },
       { Name: 'TV', Change: 'Gone', 'Last seen': '1970-01-01T00:00:00.000Z' },
     ]);
+  });
+});
+
+describe('describeProduct', () => {
+  test.each([
+    [{ vendor: 'Brother industries', model: 'Brother HL-L2350DW' }, 'Brother HL-L2350DW'],
+    [{ vendor: 'Google', model: 'Chromecast' }, 'Google Chromecast'],
+    [{ model: 'AudioAccessory5,1' }, 'HomePod'],
+  ])('describes %o', (fields, expected) => {
+    expect(describeProduct(createTestDevice(20, fields))).toBe(expected);
   });
 });
 

@@ -1,7 +1,7 @@
 import type { RunStatus } from '../../runs/run-status';
 import type { Summary, Table } from '../../runs/tool';
 import { formatCount, formatInteger, formatMs } from '../../text/numbers';
-import { formatFields, formatList } from '../../text/strings';
+import { formatFields } from '../../text/strings';
 import { formatDateTime } from '../../text/time';
 import {
   CHANGE_LABELS,
@@ -35,8 +35,7 @@ export function summarizeLanResult(result: LanResult, status: RunStatus): Summar
   const changes = Object.entries(changeCounts)
     .filter(([, changeCount]) => changeCount > 0)
     .map(([label, changeCount]) => `${formatInteger(changeCount)} ${label}`);
-  if (changes.length > 0)
-    return { text: `${count} found, ${formatList(changes)}`, tone: 'neutral' };
+  if (changes.length > 0) return { text: [count, ...changes].join(', '), tone: 'neutral' };
   return { text: `${count} found`, tone: devices.length > 0 ? 'good' : 'neutral' };
 }
 

@@ -115,8 +115,9 @@ export function convertIpv4ToNumber(ip: string): number {
   return ip.split('.').reduce((value, octet) => value * 256 + Number(octet), 0);
 }
 
-function sortByAddress(devices: Iterable<LanDevice>): LanDevice[] {
-  return Array.from(devices, (device) => ({ device, sortKey: convertIpv4ToNumber(device.ip) }))
+function sortByAddress(devices: LanDevice[]): LanDevice[] {
+  return devices
+    .map((device) => ({ device, sortKey: convertIpv4ToNumber(device.ip) }))
     .sort((first, second) => first.sortKey - second.sortKey)
     .map(({ device }) => device);
 }
@@ -131,7 +132,9 @@ function reduceDevices(devices: LanDevice[], events: LanEvent[]): LanDevice[] {
     for (const device of updatedDevices) devicesByIp.set(device.ip, device);
     for (const ip of removedIps) devicesByIp.delete(ip);
   }
-  return sortByAddress(devicesByIp.values());
+  const reducedDevices = [...devicesByIp.values()];
+  const isOrderUnchanged = reducedDevices.every(({ ip }, index) => ip === devices[index]?.ip);
+  return isOrderUnchanged ? reducedDevices : sortByAddress(reducedDevices);
 }
 
 export function reduceLanEvents(result: LanResult, events: LanEvent[]): LanResult {

@@ -1,9 +1,14 @@
-import { getDeviceTitle, KIND_LABELS, listServiceLabels } from './labels';
+import { describeProduct, getDeviceTitle, KIND_LABELS, listServiceLabels } from './labels';
 import type { LanDevice } from './result';
 
 function getSearchableText(device: LanDevice): string {
   const { ip, name, hostname, mac, vendor, manufacturer, model, kind, services } = device;
-  const labels = [getDeviceTitle(device), KIND_LABELS[kind], ...listServiceLabels(device)];
+  const labels = [
+    getDeviceTitle(device),
+    describeProduct(device),
+    KIND_LABELS[kind],
+    ...listServiceLabels(device),
+  ];
   return [ip, name, hostname, mac, vendor, manufacturer, model, ...services, ...labels]
     .join(' ')
     .toLowerCase();

@@ -55,7 +55,11 @@ export function findService(
   { services }: Observations,
   ...types: string[]
 ): DiscoveredService | undefined {
-  return types.flatMap((type) => services.filter((service) => service.type === type))[0];
+  for (const type of types) {
+    const service = services.find((candidate) => candidate.type === type);
+    if (service) return service;
+  }
+  return undefined;
 }
 
 export function findMdnsHostname({ mdnsHostname, services }: Observations): string | null {

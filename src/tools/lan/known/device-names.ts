@@ -11,22 +11,24 @@ export const MAX_DEVICE_NAME_LENGTH = 60;
 /** Enough for one of them to be present in any later scan of the network. */
 const MAX_NEIGHBOR_IDENTITIES = 64;
 
+export type NameableScan = Pick<LanResult, 'devices' | 'absentDevices' | 'scannedAt'>;
 type NameableDevice = Pick<LanDevice, 'ip' | 'identities' | 'customName'>;
 
 /** A device with no identity cannot be told from a stranger later, so its name stays in one scan. */
-function listNameKeys({ ip, identities }: NameableDevice, { scannedAt }: LanResult): string[] {
+function listNameKeys({ ip, identities }: NameableDevice, { scannedAt }: NameableScan): string[] {
   return identities.length > 0 ? identities : [`scan:${scannedAt}/${ip}`];
 }
 
-function listUniqueIdentities({ devices }: LanResult): string[] {
+function listUniqueIdentities({ devices }: NameableScan): string[] {
   return devices.flatMap(({ identities }) => identities.filter(isUniqueIdentity));
 }
 
 /** Returns a function that finds the saved name of a device in `result`. */
 export function createNameFinder(
-  result: LanResult,
+  result: NameableScan,
   names: readonly DeviceName[],
 ): (device: NameableDevice) => DeviceName | undefined {
+  if (names.length === 0) return () => undefined;
   const findCandidates = createKeyIndex(names, ({ identities }) => identities);
   const scanIdentities = new Set(listUniqueIdentities(result));
   const isFromThisNetwork = ({ neighborIdentities }: DeviceName): boolean =>
@@ -50,7 +52,7 @@ export function createDeviceName(
   id: string,
   name: string,
   device: NameableDevice,
-  result: LanResult,
+  result: NameableScan,
 ): DeviceName {
   return {
     id,
@@ -61,7 +63,10 @@ export function createDeviceName(
 }
 
 /** Sets every `customName`. A device whose name is unchanged keeps its object identity. */
-export function applyDeviceNames(result: LanResult, names: readonly DeviceName[]): LanResult {
+export function applyDeviceNames<Result extends NameableScan>(
+  result: Result,
+  names: readonly DeviceName[],
+): Result {
   const findName = createNameFinder(result, names);
   function applyName<Device extends NameableDevice>(device: Device): Device {
     const customName = findName(device)?.name ?? null;

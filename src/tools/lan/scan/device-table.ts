@@ -17,6 +17,7 @@ export interface ListingChanges {
   /** Listed devices that are new or have new observations. */
   updated: Observations[];
   removedIps: string[];
+  proxiedAddressCount: number;
 }
 
 /** Collects observations by address, and decides which addresses are listed as devices. */
@@ -73,8 +74,8 @@ export class DeviceTable {
       .flatMap((ip) => this.getRttMs(ip) ?? []);
   }
 
-  listProxiedIps(): string[] {
-    return this.segments.flatMap((segment) => this.judgeSegment(segment).proxiedIps);
+  isProxyDetected(): boolean {
+    return this.segments.some((segment) => this.judgeSegment(segment).proxiedIps.length > 0);
   }
 
   /** Returns what changed since the previous call. */
@@ -83,9 +84,8 @@ export class DeviceTable {
     const addedIps = verdicts
       .flatMap(({ credibleIps }) => credibleIps)
       .filter((ip) => !this.listedIps.has(ip));
-    const removedIps = verdicts
-      .flatMap(({ proxiedIps }) => proxiedIps)
-      .filter((ip) => this.listedIps.has(ip));
+    const proxiedIps = verdicts.flatMap((verdict) => verdict.proxiedIps);
+    const removedIps = proxiedIps.filter((ip) => this.listedIps.has(ip));
     for (const ip of removedIps) this.listedIps.delete(ip);
     for (const ip of addedIps) {
       this.listedIps.add(ip);
@@ -95,7 +95,7 @@ export class DeviceTable {
       .filter((ip) => this.listedIps.has(ip))
       .flatMap((ip) => this.observations.get(ip) ?? []);
     this.changedIps.clear();
-    return { addedIps, updated, removedIps };
+    return { addedIps, updated, removedIps, proxiedAddressCount: proxiedIps.length };
   }
 
   private findEvidence(ip: string): EvidenceKind | null {

@@ -62,7 +62,7 @@ export async function discoverByArp(scan: Scan, ips: string[]): Promise<boolean>
   ]);
   scan.signal.throwIfAborted();
   listingPolicies.arp = 'all';
-  return isSupported && scan.devices.listProxiedIps().length === 0;
+  return isSupported && !scan.devices.isProxyDetected();
 }
 
 /** Finds the devices that answer ICMP, UDP or TCP: all that iOS or a routed range allows. */

@@ -8,7 +8,9 @@ import { PROBE_TIMEOUT_MS, type Scan } from './scan';
 
 /** New devices are queried in batches, which share their sockets. */
 const BATCH_INTERVAL_MS = 300;
+/** The core opens a further socket for each 128 destinations of a call. */
 const MAX_BATCH_SIZE = 100;
+/** With the next two limits, this normally leaves the sweeps the sockets that they need. */
 const MAX_CONCURRENT_BATCHES = 4;
 const CONNECT_LIMITS = { maxSockets: 14 };
 const MAX_CONCURRENT_LOOKUPS = 8;

@@ -6,8 +6,8 @@ import { NEW_ADDRESS_INTERVAL_MS, PROBE_TIMEOUT_MS, type Scan } from './scan';
 
 /** Linux sends three ARP requests, a second apart. A dozing phone may hear only the last. */
 export const ARP_TIMEOUT_MS = 3000;
-/** One socket blocks after about 260 unanswered addresses. */
-const NEIGHBOR_SOCKET_COUNT = 12;
+/** One for each 128 addresses of a /22, since a socket blocks after about 260 unanswered ones. */
+const NEIGHBOR_SOCKET_COUNT = 8;
 
 /** The first echo waits for ARP, so the second gives the real round trip. It also covers a loss. */
 const ECHO_ROUND_COUNT = 2;

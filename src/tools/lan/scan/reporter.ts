@@ -32,13 +32,13 @@ export class ScanReporter {
 
   /** Emits one event, and returns the addresses that it lists for the first time. */
   reportChanges(): string[] {
-    const { addedIps, updated, removedIps } = this.scan.devices.takeChanges();
+    const { addedIps, updated, removedIps, proxiedAddressCount } = this.scan.devices.takeChanges();
     this.advanceProgress();
     this.emit({
       updatedDevices: updated.map((observations) => this.describeWithVendor(observations)),
       removedIps,
       progress: Math.floor(this.progress * 100) / 100,
-      proxiedAddressCount: this.scan.devices.listProxiedIps().length,
+      proxiedAddressCount,
       canFindSilentDevices: this.canFindSilentDevices,
     });
     return addedIps;

@@ -16,17 +16,6 @@ const MAX_UNFOLDED_ROWS = 5;
 /** These rows are not virtualized. The device list marks every change in any case. */
 const MAX_CHANGED_DEVICE_ROWS = 100;
 
-const UNCOMPARED_TEXTS = {
-  'first-scan': {
-    title: 'First scan of this network',
-    subtitle: 'The next one will show which devices are new or gone.',
-  },
-  uncertain: {
-    title: 'Not compared with earlier scans',
-    subtitle: 'Too few devices identify themselves to be sure which network this is.',
-  },
-};
-
 interface ChangesSectionProps {
   result: LanResult;
   nowMs: number;
@@ -39,27 +28,18 @@ export function ChangesSection({
   onSelect,
 }: ChangesSectionProps): ReactElement | null {
   const { comparison } = result;
-  if (comparison === null) return null;
-  if (comparison.state !== 'compared') {
-    return (
-      <RowCard>
-        <ListRow icon="clock" iconTone="neutral" {...UNCOMPARED_TEXTS[comparison.state]} />
-      </RowCard>
-    );
-  }
+  if (comparison?.state !== 'compared') return null;
 
   const since = `Since ${formatDateTime(comparison.previousScanAt)}`;
   const changedRows = result.devices.flatMap((device) => {
     const { ip, kind, change, previousIp } = device;
     if (change === null) return [];
-    const title = getDeviceTitle(device);
     return (
       <ListRow
         key={ip}
-        title={title}
+        title={getDeviceTitle(device)}
         icon={KIND_ICONS[kind]}
         trailing={<Badge tone="accent" label={CHANGE_LABELS[change]} />}
-        accessibilityLabel={`${CHANGE_LABELS[change]}: ${title}, ${ip}`}
         onPress={() => onSelect(ip)}
       >
         <Text variant="mono" color="muted">

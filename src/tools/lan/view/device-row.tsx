@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { formatMs } from '../../../text/numbers';
 import { formatAge, formatDate } from '../../../text/time';
 import { Badge, LatencyBadge } from '../../../ui/badge';
 import { Row } from '../../../ui/layout';
@@ -9,7 +8,6 @@ import {
   CHANGE_LABELS,
   describeProduct,
   getDeviceTitle,
-  KIND_LABELS,
   listServiceLabels,
   NOT_ANSWERING_LABEL,
   ROLE_LABELS,
@@ -27,9 +25,10 @@ function describeDetails(device: LanDevice): string {
     serviceLabels.slice(0, MAX_ROW_SERVICES).join(', ') +
     (hiddenCount > 0 ? ` and ${hiddenCount} more` : '');
   const parts = [
+    device.isAnswering ? null : NOT_ANSWERING_LABEL,
+    device.hostname,
     describeProduct(device),
     services,
-    device.isAnswering ? null : NOT_ANSWERING_LABEL,
   ];
   return parts.filter((part) => part && part !== getDeviceTitle(device)).join(' · ');
 }
@@ -51,31 +50,24 @@ export const DeviceRow = memo(function DeviceRow({
   const marks = [role && ROLE_LABELS[role], change && CHANGE_LABELS[change]].flatMap((mark) =>
     mark && mark !== title ? mark : [],
   );
-  const spokenParts = [
-    title,
-    KIND_LABELS[kind],
-    ...marks,
-    ip,
-    details,
-    rttMs === null ? '' : formatMs(rttMs),
-  ];
   return (
     <ListRow
       title={title}
       icon={KIND_ICONS[kind]}
       iconTone={kind === 'unknown' ? 'neutral' : 'accent'}
-      trailing={rttMs !== null && role !== 'self' && <LatencyBadge rttMs={rttMs} />}
-      accessibilityLabel={[...new Set(spokenParts)].filter(Boolean).join(', ')}
       isSelected={isSelected}
       onPress={() => onSelect(ip)}
     >
-      <Row isWrapping>
+      <Row gap="xs" justify="space-between" isWrapping>
         <Text variant="mono" color="muted">
           {ip}
         </Text>
-        {marks.map((mark) => (
-          <Badge key={mark} tone="accent" label={mark} />
-        ))}
+        <Row gap="xs" isWrapping>
+          {marks.map((mark) => (
+            <Badge key={mark} tone="accent" label={mark} />
+          ))}
+          {rttMs !== null && role !== 'self' && <LatencyBadge rttMs={rttMs} />}
+        </Row>
       </Row>
       {details !== '' && (
         <Text variant="caption" color="muted">

@@ -4,7 +4,6 @@ import { formatInteger } from '../../../text/numbers';
 import { Banner } from '../../../ui/banner';
 import { RowCard } from '../../../ui/card';
 import { Disclosure } from '../../../ui/disclosure';
-import { Column } from '../../../ui/layout';
 import { ResultList } from '../../../ui/result-parts';
 import { Text } from '../../../ui/text';
 import { TextField } from '../../../ui/text-field';
@@ -19,6 +18,13 @@ import { useDeviceNames } from './use-device-names';
 /** A shorter list is quicker to read than to search. */
 const MIN_SEARCHABLE_DEVICES = 10;
 
+const COMPARISON_NOTES = {
+  'first-scan': 'This is the first scan of this network. The next will show what is new or gone.',
+  uncertain:
+    'Nothing is marked new or gone: too few devices identify themselves to be sure which network this is.',
+  compared: null,
+};
+
 function getDeviceKey({ ip }: LanDevice): string {
   return ip;
 }
@@ -32,6 +38,11 @@ function NothingFoundBanner({ isRouted }: { isRouted: boolean }): ReactElement {
 
 function ListFooter({ result, nowMs }: { result: LanResult; nowMs: number }): ReactElement {
   const earlierDevices = result.absentDevices.filter(({ isNewlyGone }) => !isNewlyGone);
+  const notes = [
+    result.comparison && COMPARISON_NOTES[result.comparison.state],
+    result.canFindSilentDevices ? null : 'This scan cannot find a device that answers nothing.',
+    MISSING_MAC_EXPLANATION,
+  ].filter((note) => note !== null);
   return (
     <>
       {earlierDevices.length > 0 && (
@@ -43,10 +54,11 @@ function ListFooter({ result, nowMs }: { result: LanResult; nowMs: number }): Re
           </Disclosure>
         </RowCard>
       )}
-      <Text variant="caption" color="muted" isCentered>
-        {result.canFindSilentDevices ? '' : 'This scan cannot find a device that answers nothing. '}
-        {MISSING_MAC_EXPLANATION}
-      </Text>
+      {notes.map((note) => (
+        <Text key={note} variant="caption" color="muted" isCentered>
+          {note}
+        </Text>
+      ))}
     </>
   );
 }
@@ -70,15 +82,12 @@ export function LanView({ result, status, services }: ResultViewProps<LanResult>
   const hasFoundNothing =
     status === 'success' && proxyWarning === null && devices.every(({ role }) => role !== null);
   const header = (
-    <Column>
+    <>
       {proxyWarning !== null && (
         <Banner tone="warning" title="Something answers for every address" message={proxyWarning} />
       )}
-      {hasFoundNothing ? (
-        <NothingFoundBanner isRouted={result.linkSubnet === null} />
-      ) : (
-        <ChangesSection result={namedResult} nowMs={services.nowMs} onSelect={setSelectedIp} />
-      )}
+      {hasFoundNothing && <NothingFoundBanner isRouted={result.linkSubnet === null} />}
+      <ChangesSection result={namedResult} nowMs={services.nowMs} onSelect={setSelectedIp} />
       {(devices.length >= MIN_SEARCHABLE_DEVICES || query !== '') && (
         <TextField
           kind="text"
@@ -89,7 +98,7 @@ export function LanView({ result, status, services }: ResultViewProps<LanResult>
           onChange={setQuery}
         />
       )}
-    </Column>
+    </>
   );
 
   return (

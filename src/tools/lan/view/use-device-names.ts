@@ -21,9 +21,11 @@ export function useDeviceNames(result: LanResult, database: Database): DeviceNam
       listDeviceNames(database).then(setNames, () => setNames(null));
     }, [database]),
   );
-  const namedResult = useMemo(
-    () => (names ? applyDeviceNames(result, names) : result),
-    [result, names],
+  // Not keyed on `result`, which changes with every step of the progress bar.
+  const { devices, absentDevices, scannedAt } = result;
+  const namedScan = useMemo(
+    () => names && applyDeviceNames({ devices, absentDevices, scannedAt }, names),
+    [devices, absentDevices, scannedAt, names],
   );
 
   async function renameDevice(device: LanDevice, name: string): Promise<void> {
@@ -39,5 +41,5 @@ export function useDeviceNames(result: LanResult, database: Database): DeviceNam
     setNames(await listDeviceNames(database));
   }
 
-  return { namedResult, renameDevice };
+  return { namedResult: { ...result, ...namedScan }, renameDevice };
 }

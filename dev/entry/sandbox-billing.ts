@@ -1,5 +1,5 @@
 import { reaction } from 'mobx';
-import type { Billing, Entitlement, PaidPlan } from '../../src/ports/billing';
+import type { Billing, Entitlement, EntitlementCache, PaidPlan } from '../../src/ports/billing';
 import type { Clock } from '../../src/ports/clock';
 import { DAY_MS } from '../../src/text/time';
 import type { DevState } from '../dev-protocol';
@@ -15,7 +15,12 @@ const PRICES: [PaidPlan, string][] = [
 
 /** A sandbox subscription renews until the dev panel refunds it. */
 function calculateEntitlement(purchase: DevState['purchase'], nowMs: number): Entitlement {
-  const defaults = { expiresAt: null, inTrial: false, lastCheckedAt: new Date(nowMs) };
+  const defaults = {
+    expiresAt: null,
+    inTrial: false,
+    lastCheckedAt: new Date(nowMs),
+    purchaseToken: null,
+  };
   if (!purchase || purchase.isPending) return { ...defaults, premium: false, plan: 'none' };
   const { plan } = purchase;
   if (plan === 'lifetime') return { ...defaults, premium: true, plan };
@@ -33,7 +38,7 @@ function calculateEntitlement(purchase: DevState['purchase'], nowMs: number): En
 }
 
 export function createSandboxBilling(dev: DevStore, clock: Clock): Billing {
-  let saveEntitlement: ((entitlement: Entitlement) => Promise<void>) | undefined;
+  let cache: EntitlementCache | undefined;
 
   function requireStore(): void {
     if (dev.state.storeAnswer === 'unreachable' || dev.state.connection === 'offline') {
@@ -50,13 +55,13 @@ export function createSandboxBilling(dev: DevStore, clock: Clock): Billing {
     getEntitlement,
     restore: getEntitlement,
 
-    connect(save) {
-      saveEntitlement = save;
+    connect(entitlementCache) {
+      cache = entitlementCache;
       return reaction(
         () => dev.state.purchase?.isPending,
         (isPending, wasPending) => {
           if (wasPending && isPending === false)
-            void save(calculateEntitlement(dev.state.purchase, clock.now()));
+            void entitlementCache.save(calculateEntitlement(dev.state.purchase, clock.now()));
         },
       );
     },
@@ -87,7 +92,7 @@ export function createSandboxBilling(dev: DevStore, clock: Clock): Billing {
         hasSubscribedBefore: hasSubscribedBefore || plan !== 'lifetime',
       });
       if (isPending) return 'pending';
-      await saveEntitlement?.(await getEntitlement());
+      await cache?.save(await getEntitlement());
       return 'purchased';
     },
 

@@ -48,7 +48,10 @@ export class PremiumStore {
   }
 
   connectBilling(): void {
-    this.billing.connect((entitlement) => this.save(entitlement));
+    this.billing.connect({
+      read: () => this.entitlement,
+      save: (entitlement) => this.save(entitlement),
+    });
   }
 
   async checkEntitlementIfDue(): Promise<void> {

@@ -8,4 +8,5 @@ export const entitlements = sqliteTable('entitlements', {
   expiresAt: integer('expires_at', { mode: 'timestamp_ms' }),
   inTrial: integer('in_trial', { mode: 'boolean' }).notNull(),
   lastCheckedAt: integer('last_checked_at', { mode: 'timestamp_ms' }).notNull(),
+  purchaseToken: text('purchase_token'),
 });

@@ -1,0 +1,1 @@
+ALTER TABLE `entitlements` ADD `purchase_token` text;

@@ -3,11 +3,20 @@ import { describeDevice, DEVICES } from './topology/devices';
 import { describeDnsServer } from './topology/dns-server';
 import { describePhone, describeRouter, type IcmpMode } from './topology/home';
 import { describeProviderRouters } from './topology/provider';
+import { describeRegistry, REGISTRY_ENVIRONMENT } from './topology/registry';
 import { describeBackendServer, describeBlackholeServer } from './topology/servers';
 import type { HostSpec } from './topology/types';
 import { describeWebServer, ROOT_CERTIFICATE_PATH } from './topology/web-server';
 
-export const ALL_PARTS = ['devices', 'provider', 'dns', 'web', 'backend', 'blackhole'] as const;
+export const ALL_PARTS = [
+  'devices',
+  'provider',
+  'dns',
+  'web',
+  'backend',
+  'blackhole',
+  'registry',
+] as const;
 export type LabPart = (typeof ALL_PARTS)[number];
 
 export interface LabOptions {
@@ -21,30 +30,43 @@ export interface LabOptions {
   extraHosts?: HostSpec[];
 }
 
-const LAB_CA_ENVIRONMENT = {
-  NODE_EXTRA_CA_CERTS: ROOT_CERTIFICATE_PATH,
-  SSL_CERT_FILE: ROOT_CERTIFICATE_PATH,
-};
+const CA_BUNDLE_PATH = '/run/ca-bundle.pem';
+
+/** Makes the phone trust the servers' CAs, and points a backend on the phone at the registry. */
+function describePhoneSettings(parts: readonly LabPart[]): Partial<HostSpec> {
+  const hasRegistry = parts.includes('registry');
+  const rootPaths = [
+    ...(parts.includes('web') ? [ROOT_CERTIFICATE_PATH] : []),
+    ...(hasRegistry ? [REGISTRY_ENVIRONMENT.NODE_EXTRA_CA_CERTS] : []),
+  ];
+  if (rootPaths.length === 0) return {};
+  return {
+    setupCommands: [['sh', '-c', `cat ${rootPaths.join(' ')} >${CA_BUNDLE_PATH}`]],
+    environment: {
+      ...(hasRegistry && REGISTRY_ENVIRONMENT),
+      NODE_EXTRA_CA_CERTS: CA_BUNDLE_PATH,
+      SSL_CERT_FILE: CA_BUNDLE_PATH,
+    },
+  };
+}
 
 function describeHosts(options: LabOptions): HostSpec[] {
   const { parts = [], lanPrefixLength = 24, icmpMode = 'datagram', extraHosts = [] } = options;
   const devices = parts.includes('devices') ? DEVICES : [];
   const hasProvider = parts.some((part) => part !== 'devices');
   const hasDnsServer = parts.includes('dns');
-  const hasWebServer = parts.includes('web');
   return [
-    {
-      ...describePhone(lanPrefixLength, icmpMode),
-      environment: hasWebServer ? LAB_CA_ENVIRONMENT : {},
-    },
     describeRouter({ lanPrefixLength, devices, hasProvider, hasDnsServer }),
     ...devices.map((device) => describeDevice(device, lanPrefixLength)),
     ...(hasProvider ? describeProviderRouters() : []),
     ...(hasDnsServer ? [describeDnsServer()] : []),
-    ...(hasWebServer ? [describeWebServer()] : []),
+    ...(parts.includes('web') ? [describeWebServer()] : []),
     ...(parts.includes('backend') ? [describeBackendServer()] : []),
     ...(parts.includes('blackhole') ? [describeBlackholeServer()] : []),
+    ...(parts.includes('registry') ? [describeRegistry()] : []),
     ...extraHosts,
+    // Last, because its setup reads the certificates that the servers generate.
+    { ...describePhone(lanPrefixLength, icmpMode), ...describePhoneSettings(parts) },
   ];
 }
 

@@ -68,7 +68,7 @@ describe('a lab', () => {
       const listInterfaces = "ip -brief link | cut -d ' ' -f 1 | cut -d @ -f 1 | xargs";
 
       expect(await lab.execChecked('phone', listInterfaces)).toBe('lo wlan0\n');
-      expect(await lab.execChecked('switch', listInterfaces)).toBe('lo lan h0-wlan0 h1-lan0\n');
+      expect(await lab.execChecked('switch', listInterfaces)).toBe('lo lan h0-lan0 h1-wlan0\n');
     }));
 
   it('drops all capabilities for an unprivileged command', () =>

@@ -26,18 +26,9 @@ export async function scanWithNmap(
   ports: string,
 ): Promise<{ portsByState: PortsByState; durationMs: number }> {
   const familyArgs = ip.includes(':') ? ['-6'] : [];
-  const xml = await lab.execChecked('phone', [
-    'nmap',
-    ...familyArgs,
-    '-sT',
-    '-n',
-    '-Pn',
-    '-oX',
-    '-',
-    '-p',
-    ports,
-    ip,
-  ]);
+  // Without host discovery, nmap would assume an RTT of 1 s until the first answer.
+  const scanArgs = ['-sT', '-n', '-Pn', '--initial-rtt-timeout=100ms', '-oX', '-', '-p', ports];
+  const xml = await lab.execChecked('phone', ['nmap', ...familyArgs, ...scanArgs, ip]);
   return {
     portsByState: {
       open: findPorts(xml, 'open'),

@@ -1,6 +1,7 @@
+import { splitIntoChunks } from '../../net/chunks';
 import { listPorts } from '../../net/ports/port-ranges';
 import { loadServiceNames, type ServiceNames } from '../../net/ports/service-names';
-import { runTaskGroup } from '../../net/task-group';
+import { TaskGroup } from '../../net/task-group';
 import { ProbeError } from '../../ports/probe-error';
 import type { RunContext } from '../../runs/tool';
 import { decodeGreeting } from './greeting';
@@ -17,8 +18,12 @@ const GREETING_TIMEOUT_MS = 1000;
 
 /** The ports most likely to answer. They get the full timeout at once, and measure the RTT. */
 const PILOT_PORTS = [443, 80, 22, 445, 3389, 8080, 53, 25];
+/** Each call has its own native thread. On a fast link, one thread's system calls are the limit. */
+const QUICK_PASS_CALL_COUNT = 2;
 /** The pilot ports and one ping may still be in flight during the quick pass. */
-const QUICK_PASS_SOCKET_COUNT = MAX_SOCKET_COUNT - PILOT_PORTS.length - 1;
+const SOCKETS_PER_QUICK_CALL = Math.floor(
+  (MAX_SOCKET_COUNT - PILOT_PORTS.length - 1) / QUICK_PASS_CALL_COUNT,
+);
 /** The longest that the quick pass waits for an RTT. */
 const RTT_TIMEOUT_MS = 250;
 /** Assumed when nothing has answered. Too low a guess only defers ports to the second pass. */
@@ -105,28 +110,35 @@ async function measureFirstRtt(
 }
 
 /** Scans the pilot ports, and the rest with a short timeout once the first RTT is known. */
-async function runQuickPass(context: ScanContext, ports: number[]): Promise<number[]> {
+async function runQuickPass(parentContext: ScanContext, ports: number[]): Promise<number[]> {
+  const tasks = new TaskGroup(parentContext.signal);
+  const context = { ...parentContext, signal: tasks.signal };
   const pilotPorts = ports.slice(0, PILOT_PORTS.length);
   const otherPorts = ports.slice(PILOT_PORTS.length);
-  let onRtt: PassOptions['onRtt'];
-  const pilotRtt = new Promise<number>((resolve) => (onRtt = resolve));
-  let deferredPorts: number[] = [];
+  const deferredPorts = new Set<number>();
 
-  async function scanPilotPorts(signal: AbortSignal): Promise<void> {
-    const options = { timeoutMs: PORT_TIMEOUT_MS, maxSockets: pilotPorts.length, onRtt };
-    await scanPorts({ ...context, signal }, pilotPorts, options);
+  function startScan(scannedPorts: number[], options: PassOptions): void {
+    void tasks.startTask(async () => {
+      for (const port of await scanPorts(context, scannedPorts, options)) deferredPorts.add(port);
+    });
   }
 
-  async function scanOtherPorts(signal: AbortSignal): Promise<void> {
-    if (otherPorts.length === 0) return;
-    const rttMs = await measureFirstRtt({ ...context, signal }, pilotRtt);
-    const timeoutMs = calculateQuickTimeoutMs(rttMs ?? DEFAULT_RTT_MS);
-    const options = { timeoutMs, maxSockets: QUICK_PASS_SOCKET_COUNT };
-    deferredPorts = await scanPorts({ ...context, signal }, otherPorts, options);
+  const pilotRtt = new Promise<number>((onRtt) => {
+    startScan(pilotPorts, { timeoutMs: PORT_TIMEOUT_MS, maxSockets: pilotPorts.length, onRtt });
+  });
+  if (otherPorts.length > 0) {
+    void tasks.startTask(async () => {
+      const rttMs = await measureFirstRtt(context, pilotRtt);
+      const timeoutMs = calculateQuickTimeoutMs(rttMs ?? DEFAULT_RTT_MS);
+      const chunkSize = Math.ceil(otherPorts.length / QUICK_PASS_CALL_COUNT);
+      for (const chunk of splitIntoChunks(otherPorts, chunkSize)) {
+        startScan(chunk, { timeoutMs, maxSockets: SOCKETS_PER_QUICK_CALL });
+      }
+    });
   }
 
-  await runTaskGroup(context.signal, [scanPilotPorts, scanOtherPorts]);
-  return deferredPorts;
+  await tasks.waitForAll();
+  return ports.filter((port) => deferredPorts.has(port));
 }
 
 export async function runPortScan(

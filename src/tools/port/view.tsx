@@ -86,7 +86,7 @@ function RangeItem({
   const ports = formatRanges([range]);
   const portCount = countPorts([range]);
   const caption =
-    portCount === 1 ? (serviceNames?.get(range[0]) ?? null) : formatCount(portCount, 'port');
+    portCount === 1 ? (serviceNames?.get(range[0]) ?? null) : `(${formatCount(portCount, 'port')})`;
   return (
     <CopyTouchable
       value={ports}

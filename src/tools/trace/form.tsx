@@ -14,7 +14,7 @@ export function TraceForm({ bindField }: FormProps): ReactElement {
       <SwitchField
         label="Keep running"
         {...bindField('keepRunning')}
-        note="Adds loss, best, average and worst for each hop"
+        note="Tracks delay and loss at each hop"
       />
     </>
   );

@@ -13,7 +13,7 @@ import type { SilentRow } from './rows';
 
 function HopNumber({ ttl }: { ttl: number }): ReactElement {
   return (
-    <View aria-hidden style={styles.number}>
+    <View style={styles.number}>
       <Text variant="label" color="neutral">
         {ttl}
       </Text>
@@ -21,14 +21,10 @@ function HopNumber({ ttl }: { ttl: number }): ReactElement {
   );
 }
 
-function ResponderItem({ ttl, responder }: { ttl: number; responder: Responder }): ReactElement {
+function ResponderItem({ responder }: { responder: Responder }): ReactElement {
   const { ip, hostname } = responder;
   return (
-    <HostTouchable
-      value={ip}
-      label={[`Hop ${ttl}`, ip, hostname].filter(Boolean).join(', ')}
-      style={styles.responder}
-    >
+    <HostTouchable value={ip} label={null} style={styles.responder}>
       <Text variant="mono" color="accent">
         {ip}
       </Text>
@@ -85,7 +81,7 @@ export function AnsweredHopItem({
         <Row gap="xs" isWrapping>
           <View style={styles.responders}>
             {responders.map((responder) => (
-              <ResponderItem key={responder.ip} ttl={ttl} responder={responder} />
+              <ResponderItem key={responder.ip} responder={responder} />
             ))}
           </View>
           <LatencyBadge rttMs={hasStatistics ? statistics.lastMs : statistics.averageMs} />
@@ -109,7 +105,7 @@ export function SilentHopsItem({
       <HopNumber ttl={firstTtl} />
       <Row justify="space-between" isFlexible isWrapping>
         <Text color="muted">
-          {firstTtl === lastTtl ? `Hop ${firstTtl}` : `Hops ${firstTtl} to ${lastTtl}`}
+          {firstTtl === lastTtl ? 'Unknown router' : `Hops ${firstTtl} to ${lastTtl}`}
         </Text>
         {kind === 'silent' ? (
           <LatencyBadge rttMs={null} />

@@ -5,10 +5,12 @@ import {
   ADDRESSES,
   createTypeScriptCommand,
   runProbe,
+  setLinkDown,
   SSH_GREETING,
   STALLING_PORT,
   startLab,
   startProbe,
+  withLab,
   type Lab,
   type ProbeEntry,
 } from '..';
@@ -79,3 +81,18 @@ describe.concurrent('port scan', () => {
     expect(entry).toMatchObject({ status: 'cancelled', resultJson: { open: [{ port: 22 }] } });
   });
 });
+
+it('ends a port scan as partial, with its open ports, when Wi-Fi drops', () =>
+  withLab({}, async (minimalLab) => {
+    const chain = 'chain input { type filter hook input priority filter; tcp dport != 53 drop; }';
+    await addFirewallTable(minimalLab, 'router', chain);
+    const probe = startProbe<PortResult | null>(minimalLab, 'port', ADDRESSES.router.ipv4, {
+      ports: '1-10000',
+    });
+    await probe.waitForEntry(({ resultJson }) => resultJson?.open.length === 1);
+
+    await setLinkDown(minimalLab, 'wifi');
+
+    const { entry } = await probe.waitForExit();
+    expect(entry).toMatchObject({ status: 'partial', resultJson: { open: [{ port: 53 }] } });
+  }));

@@ -4,11 +4,14 @@ import { convertTransportError } from '../backend/client';
 import { calculateMedian, calculateRttStatistics } from '../icmp/statistics';
 import { TestConnection, type TestServer } from './test-server';
 
-const IDLE_INTERVAL_MS = 30;
-/** Sampling goes on until it has both this duration and the minimum count. */
-const IDLE_DURATION_MS = 600;
-const MIN_IDLE_SAMPLE_COUNT = 5;
-/** Leaves room for the minimum count on a satellite link. */
+const IDLE_INTERVAL_MS = 15;
+const IDLE_ROUND_COUNT = 3;
+/** A round ends once it has both this duration and this count. */
+const MIN_ROUND_MS = 120;
+const MIN_ROUND_SAMPLE_COUNT = 2;
+/** Samples are timed on the JavaScript thread, so a redraw during one would read as jitter. */
+const REDRAW_PAUSE_MS = 100;
+/** Leaves room for every round on a satellite link. */
 const IDLE_TIMEOUT_MS = 10_000;
 
 export interface LatencyMeasurement {
@@ -23,7 +26,7 @@ export interface LatencyMeasurement {
 export async function sampleLatency(
   server: TestServer,
   intervalMs: number,
-  onSample: (rttMs: number) => boolean,
+  onSample: (rttMs: number) => boolean | Promise<boolean>,
 ): Promise<void> {
   let connection = await TestConnection.open(server);
   const request = connection.encodeHead('GET', LATENCY_PATH);
@@ -34,7 +37,7 @@ export async function sampleLatency(
         connection.readHead(204),
         connection.stream.write(request),
       ]);
-      if (!onSample(performance.now() - sentAtMs)) return;
+      if (!(await onSample(performance.now() - sentAtMs))) return;
       await sleep(intervalMs, server.signal);
       if (!head.isKeepAlive) {
         connection.stream.close();
@@ -46,22 +49,29 @@ export async function sampleLatency(
   }
 }
 
+/** Samples in rounds, and calls `onProgress` after each. */
 export async function measureIdleLatency(
   server: TestServer,
   onProgress?: (measurement: LatencyMeasurement) => void,
 ): Promise<LatencyMeasurement> {
-  const startedAtMs = performance.now();
+  let round = { number: 1, startedAtMs: performance.now(), sampleCount: 0 };
   const samplesMs: number[] = [];
   const summarizeSamples = (): LatencyMeasurement => ({
     medianMs: calculateMedian(samplesMs),
     jitterMs: calculateRttStatistics(samplesMs).jitterMs,
   });
 
-  function addSample(rttMs: number): boolean {
+  async function addSample(rttMs: number): Promise<boolean> {
     samplesMs.push(rttMs);
+    round.sampleCount += 1;
+    const roundMs = performance.now() - round.startedAtMs;
+    if (round.sampleCount < MIN_ROUND_SAMPLE_COUNT || roundMs < MIN_ROUND_MS) return true;
+
     onProgress?.(summarizeSamples());
-    const elapsedMs = performance.now() - startedAtMs;
-    return samplesMs.length < MIN_IDLE_SAMPLE_COUNT || elapsedMs < IDLE_DURATION_MS;
+    if (round.number === IDLE_ROUND_COUNT) return false;
+    await sleep(REDRAW_PAUSE_MS, server.signal);
+    round = { number: round.number + 1, startedAtMs: performance.now(), sampleCount: 0 };
+    return true;
   }
 
   await runWithTimeout(IDLE_TIMEOUT_MS, server.signal, (signal) =>

@@ -12,11 +12,11 @@ import { LATENCY_SCALE_MS, SPEED_SCALE_MBPS } from './gauge-scale';
 import type { MeasuringPhase, SpeedResult } from './result';
 
 const LIVE_GAUGE_WIDTH = 248;
-const MIN_GAUGE_WIDTH = 80;
+const MIN_GAUGE_WIDTH = 76;
 const MAX_GAUGE_WIDTH = 132;
 /** Holds a figure at twice the default text size. The gauges then wrap onto separate lines. */
 const LARGE_TEXT_GAUGE_WIDTH = 190;
-const GAUGE_GAP = 8;
+const GAUGE_GAP = 14;
 
 const PHASE_TITLES: Record<MeasuringPhase, string> = {
   latency: 'Latency',

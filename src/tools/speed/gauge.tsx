@@ -20,6 +20,8 @@ const ARC_RADIUS = 45;
 const MARK_RADIUS = 34;
 const SWEEP_RADIANS = 1.5 * Math.PI;
 const ARC_LENGTH = ARC_RADIUS * SWEEP_RADIANS;
+/** A narrower dial cannot hold four digits at full size. */
+const FULL_FIGURE_MIN_WIDTH = 92;
 const MARK_WIDTH = 40;
 const MARK_HEIGHT = 18;
 /** A little longer than the gap between redraws, so that the arc never stands still. */
@@ -78,6 +80,7 @@ export function Gauge({ reading, width, isLarge = false }: GaugeProps): ReactEle
     strokeDashoffset: ARC_LENGTH * (1 - fraction.get()),
   }));
 
+  const smallVariant = width < FULL_FIGURE_MIN_WIDTH ? 'heading' : 'figure';
   const height = (width * DIAL_HEIGHT) / 100;
   const arcProps = {
     d: ARC_PATH,
@@ -101,7 +104,7 @@ export function Gauge({ reading, width, isLarge = false }: GaugeProps): ReactEle
       {isLarge && <ScaleMarks scale={scale} width={width} />}
       <View style={styles.readout(width - height)}>
         <Text
-          variant={isLarge ? 'display' : 'figure'}
+          variant={isLarge ? 'display' : smallVariant}
           maxFontSizeMultiplier={2}
           style={styles.figure}
         >

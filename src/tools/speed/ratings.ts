@@ -108,6 +108,13 @@ export function rateActivities(result: SpeedResult): ActivityRating[] {
   });
 }
 
+export function getOverallTone(result: SpeedResult): Tone {
+  const tones = rateActivities(result).map((rating) => rating.tone);
+  const isGoodForAny = tones.includes('good');
+  if (tones.includes('bad')) return isGoodForAny ? 'warning' : 'bad';
+  return isGoodForAny && findBufferbloatMs(result) === null ? 'good' : 'warning';
+}
+
 /** How much latency rises under load, or null when that is unknown or too little to notice. */
 export function findBufferbloatMs(result: SpeedResult): number | null {
   const loadedLatencyMs = getWorstLoadedLatencyMs(result);

@@ -3,7 +3,7 @@ import type { RunStatus } from '../../runs/run-status';
 import type { Summary, Table } from '../../runs/tool';
 import { formatBytes, formatMeasurement, formatMs, MISSING_VALUE } from '../../text/numbers';
 import { formatFields } from '../../text/strings';
-import { rateActivities } from './ratings';
+import { getOverallTone, rateActivities } from './ratings';
 import { isPhaseComplete, type SpeedResult } from './result';
 
 export function formatMbps(mbps: number | null): string {
@@ -14,11 +14,9 @@ export function summarizeResult(result: SpeedResult, status: RunStatus): Summary
   const downloadText = `${formatMbps(result.downloadMbps)} down`;
   const latencyText = `${formatMs(result.latencyMs)} latency`;
   if (result.phase === 'done') {
-    const tones = rateActivities(result).map((rating) => rating.tone);
-    const commonTone = tones.every((tone) => tone === tones[0]) ? tones[0] : undefined;
     return {
       text: `${downloadText}, ${formatMbps(result.uploadMbps)} up, ${latencyText}`,
-      tone: commonTone ?? 'warning',
+      tone: getOverallTone(result),
     };
   }
   if (status === 'running') return { text: `Measuring ${result.phase}…`, tone: 'neutral' };

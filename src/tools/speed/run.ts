@@ -70,10 +70,10 @@ async function runDirection(
 async function runPhases(context: RunContext<SpeedEvent>): Promise<void> {
   const { network, emit } = context;
   const server = await findTestServer(context);
-  emit({ serverIp: server.ip, transport: findTransport(network) });
+  const connection = { serverIp: server.ip, transport: findTransport(network) };
 
   const { medianMs } = await measureIdleLatency(server, (latency) =>
-    emit({ latencyMs: latency.medianMs, jitterMs: latency.jitterMs }),
+    emit({ ...connection, latencyMs: latency.medianMs, jitterMs: latency.jitterMs }),
   );
   const latencyMs = medianMs ?? 0;
 

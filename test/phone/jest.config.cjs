@@ -1,0 +1,61 @@
+const path = require('node:path');
+
+const SOURCE_PATTERN = '\\.[jt]sx?$';
+
+/** Packages that ship ES modules, JSX or Flow. */
+const UNCOMPILED_PACKAGE_PREFIXES = [
+  ...[
+    '@?react-native',
+    '@?expo',
+    'standard-navigation',
+    '@shopify/flash-list',
+    'lucide-react-native',
+  ],
+  ...['mobx', 'd3-', 'internmap', 'nanoid', 'p-limit', 'yocto-queue'],
+  ...[
+    '@noble',
+    '@peculiar',
+    'asn1js',
+    'pvtsutils',
+    'pvutils',
+    '@dnsquery',
+    '@leichtgewicht',
+    'utf8-codec',
+  ],
+];
+
+function createProject(platform) {
+  // Jest accepts these two options only at the top level.
+  const { watchPlugins, passWithNoTests, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [babelJest, babelOptions] = preset.transform[SOURCE_PATTERN];
+  // Metro implements import() and require.context, and Jest does not.
+  const plugins = [
+    '@babel/plugin-transform-dynamic-import',
+    path.join(__dirname, 'support/babel-plugin-require-context.cjs'),
+  ];
+  const transformer = [babelJest, { ...babelOptions, plugins }];
+  return {
+    ...preset,
+    rootDir: path.join(__dirname, '../..'),
+    roots: ['<rootDir>/test/phone'],
+    testMatch: ['**/*.test.ts?(x)'],
+    resolver: 'react-native-reanimated/jest/resolver',
+    transform: { ...preset.transform, [SOURCE_PATTERN]: transformer, '\\.mjs$': transformer },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNCOMPILED_PACKAGE_PREFIXES.join('|')})`,
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+    setupFiles: [
+      ...preset.setupFiles,
+      'react-native-gesture-handler/jestSetup',
+      'react-native-unistyles/mocks',
+      '<rootDir>/src/ui/theme.ts',
+    ],
+  };
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  // The first test of a run also transforms the whole app.
+  testTimeout: 180_000,
+};

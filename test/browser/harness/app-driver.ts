@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { expect, type Page } from '@playwright/test';
 import { build } from 'esbuild';
-import type { DevState } from '../../../dev/dev-protocol';
+import { DEV_SERVICES_PATH, type DevState } from '../../../dev/dev-protocol';
 import { readMigrationBundle } from '../../../dev/node-sqlite';
 import type { SqlValue } from '../../../src/ports/database';
 import type { NetworkState } from '../../../src/ports/network';
@@ -23,6 +23,7 @@ export const LOOPBACK_NETWORK: NetworkState = {
   ],
 };
 
+const SLOW_PRESS_MS = 350;
 const SEED_PROFILE = `INSERT INTO profiles VALUES ('profile', '[]', 0, 0, 'system', 1000)`;
 const SEED_PREMIUM = `INSERT INTO entitlements VALUES (1, 1, 'lifetime', NULL, 0, 0)`;
 const LIFETIME_PURCHASE = {
@@ -63,7 +64,8 @@ async function bundlePageSetup(pageOptions: PageOptions, canned: LaunchOptions['
 
 /** Drives the exported app in one page. */
 export class AppDriver {
-  private url = '';
+  /** Set by `launch`, or by a caller that drives a server of its own. */
+  url = '';
   private readonly cleanups: (() => unknown)[] = [];
 
   constructor(readonly page: Page) {}
@@ -120,9 +122,14 @@ export class AppDriver {
 
   /** Deletes the app's data and starts it again. The sandbox store's purchases stay. */
   async reinstall() {
-    await this.page.goto('about:blank');
-    const session = await this.page.context().newCDPSession(this.page);
-    await session.send('Storage.clearDataForOrigin', { origin: this.url, storageTypes: 'all' });
+    await this.page.goto(this.url + DEV_SERVICES_PATH);
+    // The files stay locked until the SQLite worker of the previous page has ended.
+    await expect(() =>
+      this.page.evaluate(async () => {
+        const root = await navigator.storage.getDirectory();
+        for await (const name of root.keys()) await root.removeEntry(name, { recursive: true });
+      }),
+    ).toPass({ timeout: 15_000 });
     await this.relaunch();
   }
 
@@ -152,8 +159,14 @@ export class AppDriver {
     await this.getButton(name).click();
   }
 
+  /** Presses Run slowly enough that it never counts as the second half of a double tap. */
+  async pressRun() {
+    await this.getButton('Run').click({ delay: SLOW_PRESS_MS });
+  }
+
   async openTab(name: 'Home' | 'History' | 'Favourites' | 'Settings') {
     await this.page.getByRole('tab', { name }).click();
+    await this.page.getByRole('tab', { name, selected: true }).waitFor();
   }
 
   /** Taps a tile on Home. */

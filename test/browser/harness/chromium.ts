@@ -27,6 +27,8 @@ export function getLaunchOptions(): LaunchOptions {
       '--disable-gpu',
       '--disable-quic',
       '--disable-sync',
+      // Autofill and sign-in look up Google's hosts even with background networking off.
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
     ],
   };
 }

@@ -210,6 +210,7 @@ export function limitPingReplies(
   return addFirewallTable(lab, hostName, chain);
 }
 
+/** Switching to `raw` needs root. The `icmpMode` option of `startLab` works for any user. */
 export async function setIcmpMode(lab: Lab, mode: IcmpMode): Promise<void> {
   await lab.execChecked(
     'phone',

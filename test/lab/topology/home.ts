@@ -21,7 +21,8 @@ export function describePhone(lanPrefixLength: number, icmpMode: IcmpMode): Host
       },
     ],
     routes: listDefaultRoutes(ADDRESSES.router),
-    sysctls: { 'net.ipv4.ping_group_range': PING_GROUP_RANGES[icmpMode] },
+    // A new namespace starts with the empty range, which a user namespace is unable to write.
+    sysctls: icmpMode === 'raw' ? {} : { 'net.ipv4.ping_group_range': PING_GROUP_RANGES.datagram },
     resolvConf: `nameserver ${ADDRESSES.router.ipv4}\nsearch ${LAN_DOMAIN}\n`,
   };
 }

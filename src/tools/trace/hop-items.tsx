@@ -52,8 +52,8 @@ function HopStatistics({ statistics }: { statistics: RttStatistics }): ReactElem
   const text = figures.map(({ label, value }) => `${label} ${value}`).join(', ');
   return (
     <CopyTouchable value={text} label={text} style={styles.figures}>
-      {figures.map(({ label, value, color }) => (
-        <View key={label} style={styles.figure}>
+      {figures.map(({ label, value, color }, index) => (
+        <View key={label} style={[styles.figure, index === 0 && styles.lossFigure]}>
           <Text variant="caption" color="muted">
             {label}
           </Text>
@@ -133,5 +133,6 @@ const styles = StyleSheet.create((theme) => ({
   responders: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
   responder: { justifyContent: 'center' },
   figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  figure: { minWidth: '25%', paddingRight: theme.space.xs, paddingVertical: theme.space.xs },
+  figure: { minWidth: '27%', paddingRight: theme.space.sm, paddingVertical: theme.space.xs },
+  lossFigure: { minWidth: '18%', paddingRight: theme.space.xs },
 }));

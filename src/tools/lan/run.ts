@@ -17,7 +17,7 @@ import {
 } from './scan/discovery';
 import { DeviceIdentifier } from './scan/identification';
 import { ScanReporter } from './scan/reporter';
-import { MAX_SCAN_SOCKETS, type Scan } from './scan/scan';
+import { BUDGETED_SOCKET_COUNT, type Scan } from './scan/scan';
 import { SocketBudget } from './scan/socket-budget';
 
 /** Under half of the redraw interval, so that a new device waits for one redraw at most. */
@@ -63,7 +63,7 @@ export async function runLanScan(params: LanParams, context: RunContext<LanEvent
   const scan: Scan = {
     probes: context.probes,
     devices: new DeviceTable([onLinkIps, routedIps], link),
-    sockets: new SocketBudget(MAX_SCAN_SOCKETS, tasks.signal),
+    sockets: new SocketBudget(BUDGETED_SOCKET_COUNT, tasks.signal),
     tasks,
     signal: tasks.signal,
   };

@@ -4,6 +4,7 @@ import {
   describeDevice,
   DEVICES,
   enableProxyArp,
+  runProbe,
   startCapture,
   startLab,
   startProbe,
@@ -149,6 +150,14 @@ describe.concurrent('other networks', () => {
         expect(result.proxiedAddressCount).toBeGreaterThan(180);
       }),
   );
+
+  test("a device that has just left, and lingers in the kernel's cache, is seen but not answering", () =>
+    withLab({ extraHosts: describeDevices('printer') }, async (lab) => {
+      await lab.execChecked('phone', ['ping', '-c', '1', PRINTER_IP]);
+      await lab.execChecked('printer', 'ip link set eth0 down');
+      const { entry } = await runProbe<LanResult>(lab, 'lan', `${PRINTER_IP}/32`);
+      expect(entry.resultJson.devices).toMatchObject([{ ip: PRINTER_IP, isAnswering: false }]);
+    }));
 
   test('a routed range shows only the hosts that answer', () =>
     withLab({ parts: ['dns', 'blackhole'] }, async (lab) => {

@@ -64,6 +64,10 @@ async function trackDevices(
   };
 }
 
+export async function addSavedNames(result: LanResult, database: Database): Promise<LanResult> {
+  return applyDeviceNames(result, await listDeviceNames(database));
+}
+
 /** Adds the user's names and, only to a scan that ran to its end, what changed. */
 export async function finalizeLanResult(
   run: EndedRun<LanResult>,
@@ -73,5 +77,5 @@ export async function finalizeLanResult(
   const result = { ...run.result, scannedAt };
   const trackedResult =
     run.status === 'success' ? await trackDevices(result, scannedAt, database) : result;
-  return applyDeviceNames(trackedResult, await listDeviceNames(database));
+  return addSavedNames(trackedResult, database);
 }

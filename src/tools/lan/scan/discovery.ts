@@ -13,8 +13,8 @@ import { NEW_ADDRESS_INTERVAL_MS, PROBE_TIMEOUT_MS, type Scan } from './scan';
 
 /** At three datagrams each, this stays under the 260 that block a socket while ARP is unanswered. */
 const ADDRESSES_PER_SOCKET = 64;
-/** Leaves 16 sockets for naming the devices that were found already. */
-const TCP_SWEEP_SOCKET_COUNT = 48;
+/** Leaves 8 sockets for naming the devices that were found already. */
+const TCP_SWEEP_SOCKET_COUNT = 44;
 /** After the last ARP request, an awake device has answered by then. */
 const ARP_REPLY_WAIT_MS = 40;
 

@@ -10,8 +10,9 @@ export type EvidenceCounts = Record<EvidenceKind, number>;
 const MIN_PROXIED_COUNT = 12;
 /** Answering ping is normal, so even a full /27 is believed. */
 const MIN_PROXIED_ICMP_COUNT = 48;
-/** Below 100% because Linux delays proxy ARP replies, and drops them when its queue is full. */
 const MIN_PROXIED_SHARE = 0.75;
+/** Linux queues proxy ARP replies and drops the overflow, so it answers only two thirds of a /22. */
+const LARGE_RANGE_THRESHOLD = { minCount: 256, minShare: 0.4 };
 /** Gaps that a ping proxy leaves: lost packets and, without ARP evidence, real silent devices. */
 const MAX_PROXY_GAP_COUNT = { withArp: 2, withoutArp: 12 };
 /** A larger share of the range with only weak evidence is not listed until it has been judged. */
@@ -35,8 +36,13 @@ export function listProxiedEvidence(
   hasArpEvidence: boolean,
 ): EvidenceKind[] {
   const gapCount = addressCount - counts.arp - counts.tcp - counts.icmp - counts.announcement;
-  const isProxied = (count: number, weakerCount: number): boolean =>
-    count >= MIN_PROXIED_COUNT && count >= (count + weakerCount) * MIN_PROXIED_SHARE;
+  const isProxied = (count: number, weakerCount: number): boolean => {
+    const { minCount, minShare } = LARGE_RANGE_THRESHOLD;
+    const share = count / (count + weakerCount);
+    return (
+      count >= MIN_PROXIED_COUNT && share >= (count >= minCount ? minShare : MIN_PROXIED_SHARE)
+    );
+  };
 
   const isIcmpProxied =
     counts.icmp >= MIN_PROXIED_ICMP_COUNT &&

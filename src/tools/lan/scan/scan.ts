@@ -4,7 +4,10 @@ import type { DeviceTable } from './device-table';
 import type { SocketBudget } from './socket-budget';
 
 /** Across every kind of probe that one scan has open. */
-export const MAX_SCAN_SOCKETS = 64;
+const MAX_SCAN_SOCKETS = 64;
+/** A finished DNS look-up or HTTP request closes its socket on another thread, a moment later. */
+const CLOSING_SOCKET_RESERVE = 12;
+export const BUDGETED_SOCKET_COUNT = MAX_SCAN_SOCKETS - CLOSING_SOCKET_RESERVE;
 export const PROBE_TIMEOUT_MS = 1000;
 /** 500 new addresses a second. Each costs an ARP broadcast, and Wi-Fi drops bursts of those. */
 export const NEW_ADDRESS_INTERVAL_MS = 2;

@@ -1,12 +1,14 @@
 import { fileURLToPath } from 'node:url';
 import Fastify from 'fastify';
 import { registerErrorHandlers } from './api-error';
+import type { StoreNetwork } from './billing/store-network';
 import { Budgets } from './budgets/budgets';
 import type { ServerContext } from './context';
 import { Database } from './db/database';
 import { scheduleRowExpiry } from './db/expiry';
 import { budgetKeys, budgetUsage } from './db/schema/budgets';
 import { createLoggingOptions, type LogStream } from './logging';
+import { registerBillingRoutes } from './routes/billing';
 import { registerEchoRoutes } from './routes/echo';
 import { registerHealthRoutes } from './routes/health';
 import { registerSpeedRoutes } from './routes/speed';
@@ -31,6 +33,7 @@ export interface ServerDependencies {
   now?: () => number;
   logStream?: LogStream;
   registryNetwork?: RegistryNetwork;
+  storeNetwork?: StoreNetwork;
 }
 
 export interface RunningServer {
@@ -64,6 +67,7 @@ export async function startServer(
   registerEchoRoutes(app);
   registerSpeedRoutes(app, context);
   registerWhoisRoutes(app, context, dependencies.registryNetwork);
+  await registerBillingRoutes(app, context, dependencies.storeNetwork);
 
   async function close(): Promise<void> {
     // Node closes only the connections that are idle now, not those whose response ends later.

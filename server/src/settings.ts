@@ -1,6 +1,7 @@
 import { isIP } from 'node:net';
 import ipaddr from 'ipaddr.js';
 import * as v from 'valibot';
+import { parseBillingSettings, type BillingSettings } from './billing/settings';
 import { createIntegerSchema, parseEnvironment, type Environment } from './environment';
 import { parseWhoisSettings, type WhoisSettings } from './whois/settings';
 
@@ -18,6 +19,7 @@ export interface Settings {
   speedBytesPerHour: number;
   logLevel: (typeof LOG_LEVELS)[number];
   whois: WhoisSettings;
+  billing: BillingSettings;
 }
 
 function isProxyRange(text: string): boolean {
@@ -65,5 +67,6 @@ export function parseSettings(environment: Environment): Settings {
     speedBytesPerHour: variables.SPEED_MEGABYTES_PER_HOUR * 1e6,
     logLevel: variables.LOG_LEVEL,
     whois: parseWhoisSettings(environment),
+    billing: parseBillingSettings(environment),
   };
 }

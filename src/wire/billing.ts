@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 
 export const VERIFY_PURCHASE_PATH = '/v1/billing/verify';
+/** Followed by `/apple` or `/google`. Only the stores call it. */
+export const STORE_NOTIFICATIONS_PATH = '/v1/billing/notifications';
 
 /** Apple's signed transaction carries three certificates and has about 6 KB. */
 const MAX_TOKEN_LENGTH = 16 * 1024;
@@ -8,11 +10,12 @@ const MAX_PRODUCT_ID_LENGTH = 150;
 /** The largest value that `Date` represents. */
 const MAX_TIMESTAMP_MS = 8.64e15;
 
+export const STORE_NAMES = ['apple', 'google'] as const;
 export const PAID_PLANS = ['monthly', 'yearly', 'lifetime'] as const;
 
 /** The request body. It identifies a purchase, and neither a user nor a device. */
 export const receiptSchema = v.object({
-  store: v.picklist(['apple', 'google']),
+  store: v.picklist(STORE_NAMES),
   productId: v.pipe(v.string(), v.maxLength(MAX_PRODUCT_ID_LENGTH)),
   /** Apple's signed transaction, or Google's purchase token. */
   token: v.pipe(v.string(), v.maxLength(MAX_TOKEN_LENGTH), v.regex(/^[\w-][!-~]*$/)),

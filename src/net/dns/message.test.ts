@@ -1,7 +1,7 @@
 import { decode, type Answer } from '@dnsquery/dns-packet';
 import { describe, expect, test } from 'vitest';
 import { encodeResponse } from '../../../test/support/dns';
-import { decodeMessage } from './message';
+import { decodeMessage, MAX_RECORD_COUNT } from './message';
 import { encodeName, splitName } from './name';
 import { encodeQuery, encodeUint16 } from './query';
 import { formatRecordData, joinTxtStrings } from './record-data';
@@ -40,6 +40,7 @@ describe('record data', () => {
   test.each<[Omit<Answer, 'name'>, string]>([
     [{ type: 'A', data: '192.0.2.1' }, '192.0.2.1'],
     [{ type: 'AAAA', data: '2001:db8:0:1:0:0:0:1' }, '2001:db8:0:1::1'],
+    [{ type: 'AAAA', data: '::ffff:c000:201' }, '::ffff:192.0.2.1'],
     [{ type: 'MX', data: { preference: 0, exchange: '.' } }, '0 .'],
     [
       { type: 'SRV', data: { priority: 1, weight: 2, port: 5060, target: 'sip.example.com' } },
@@ -128,6 +129,11 @@ describe('malformed input', () => {
       answers: [{ ip: '192.0.2.1' }],
       malformedRecordCount: 1,
     });
+  });
+
+  test('counts the records past the limit without decoding them', () => {
+    const message = decodeRecords(...Array<number[]>(MAX_RECORD_COUNT + 2).fill(VALID_RECORD));
+    expect([message.answers.length, message.malformedRecordCount]).toEqual([MAX_RECORD_COUNT, 2]);
   });
 
   test('returns null for a message shorter than a header', () => {

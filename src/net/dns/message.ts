@@ -14,8 +14,11 @@ import { getTypeName, RECORD_TYPE_CODES } from './record-types';
 export const INTERNET_CLASS = 1;
 /** mDNS uses the top bit of the class: unicast-response in a question, cache-flush in a record. */
 export const MDNS_CLASS_BIT = 0x8000;
-/** The most that TCP's two-byte length prefix allows. It also bounds the number of records. */
+/** The most that TCP's two-byte length prefix allows. */
 const MAX_MESSAGE_BYTES = 65_535;
+/** These bound the decoding time, since two bytes can expand to a name of 127 labels. */
+const MAX_QUESTION_COUNT = 256;
+export const MAX_RECORD_COUNT = 512;
 
 const FLAG_MASKS = [
   ['qr', 0x8000],
@@ -60,7 +63,7 @@ export interface DnsMessage {
   authorities: DnsRecord[];
   /** Without the EDNS pseudo-record. */
   additionals: DnsRecord[];
-  /** Records that the header declares but that could not be decoded. They are left out above. */
+  /** Declared records that are missing, malformed or past the limit. They are left out above. */
   malformedRecordCount: number;
 }
 
@@ -109,7 +112,7 @@ function readFrame(reader: MessageReader): RecordFrame {
 /** Stops at the first record whose end cannot be found, since the next one's start is unknown. */
 function readFrames(reader: MessageReader, recordCount: number): RecordFrame[] {
   const frames: RecordFrame[] = [];
-  while (frames.length < recordCount) {
+  while (frames.length < Math.min(recordCount, MAX_RECORD_COUNT)) {
     const frame = decodeOrNull(() => readFrame(reader));
     if (frame === null) break;
     frames.push(frame);
@@ -140,6 +143,9 @@ function readMessage(reader: MessageReader): DnsMessage {
   const answersEnd = reader.readUint16();
   const authoritiesEnd = answersEnd + reader.readUint16();
   const recordCount = authoritiesEnd + reader.readUint16();
+  if (questionCount > MAX_QUESTION_COUNT) {
+    throw new RangeError(`questionCount=${questionCount} exceeds ${MAX_QUESTION_COUNT}`);
+  }
   const questions = Array.from({ length: questionCount }, () => readQuestion(reader));
   const records = readFrames(reader, recordCount).map((frame) =>
     decodeOrNull(() => decodeRecord(frame)),

@@ -1,5 +1,5 @@
 import { sanitizeLine } from '../../text/strings';
-import { convertBytesToIp } from '../address';
+import { convertBytesToIp, convertIpToBytes, getIpRange } from '../address';
 import { decodeUtf8, escapeBytes, formatAbsoluteName } from './name';
 import { formatQuotedString, readOpaqueData } from './opaque-data';
 import type { MessageReader } from './reader';
@@ -89,12 +89,20 @@ export function readRecordData(type: string, reader: MessageReader): RecordData 
   }
 }
 
+/** An IPv4-mapped address ends in dotted decimal (RFC 5952, section 5). */
+function formatIpv6(ip: string): string {
+  return getIpRange(ip) === 'ipv4Mapped'
+    ? `::ffff:${convertIpToBytes(ip).slice(-4).join('.')}`
+    : ip;
+}
+
 /** Formats a record's data as zone files and dig do. The text is printable ASCII. */
 export function formatRecordData(data: RecordData, formatName = formatAbsoluteName): string {
   switch (data.type) {
     case 'A':
-    case 'AAAA':
       return data.ip;
+    case 'AAAA':
+      return formatIpv6(data.ip);
     case 'CNAME':
     case 'DNAME':
     case 'NS':

@@ -30,8 +30,8 @@ test('lists added and removed records', () => {
   expect(
     compareRuns(createRun([ADDRESS_QUERY]), createRun([createQuery('A', ['192.0.2.2'])])),
   ).toEqual([
-    { kind: 'added', text: 'A 192.0.2.2' },
-    { kind: 'removed', text: 'A 192.0.2.1' },
+    { kind: 'added', text: 'Added: A 192.0.2.2' },
+    { kind: 'removed', text: 'Removed: A 192.0.2.1' },
   ]);
 });
 

@@ -12,6 +12,7 @@ import {
 
 /** Keeps a changed DKIM key to a few lines. The result itself shows the whole value. */
 const MAX_VALUE_LENGTH = 120;
+const KIND_LABELS = { added: 'Added', removed: 'Removed' };
 
 function isComplete(query: QueryResult): boolean {
   return isConclusive(query) && query.omittedRecordCount === 0;
@@ -44,8 +45,11 @@ export function compareRuns(
 
   const previousRecords = listUniqueRecords(listComparableQueries(previous, current));
   const currentRecords = listUniqueRecords(currentQueries);
-  const listChanges = (kind: Change['kind'], records: ResultRecord[]): Change[] =>
-    records.map((record) => ({ kind, text: describeRecord(record, current.name) }));
+  const listChanges = (kind: keyof typeof KIND_LABELS, records: ResultRecord[]): Change[] =>
+    records.map((record) => ({
+      kind,
+      text: `${KIND_LABELS[kind]}: ${describeRecord(record, current.name)}`,
+    }));
   const changes = [
     ...listChanges('added', subtractRecords(currentRecords, previousRecords)),
     ...listChanges('removed', subtractRecords(previousRecords, currentRecords)),

@@ -5,6 +5,8 @@ import { formatTtl } from '../../net/dns/ttl';
 import { formatHostBothWays } from '../../net/host';
 import type { ResultViewProps } from '../../runs/tool-ui';
 import { formatMs } from '../../text/numbers';
+import { rateLatency } from '../../text/tone';
+import { Badge } from '../../ui/badge';
 import { RowCard, Section } from '../../ui/card';
 import { Disclosure } from '../../ui/disclosure';
 import { Row } from '../../ui/layout';
@@ -28,21 +30,16 @@ interface RecordRowProps {
 }
 
 function RecordRow({ record, queriedName }: RecordRowProps): ReactElement {
-  const { name, type, ttl, value, host } = record;
+  const { name, ttl, value, host } = record;
   const RowTouchable = host === null ? CopyTouchable : HostTouchable;
-  const ttlText = `TTL ${formatTtl(ttl)}`;
   return (
-    <RowTouchable
-      value={host ?? value}
-      label={`${type} ${value}, ${ttlText}`}
-      style={styles.record}
-    >
+    <RowTouchable value={host ?? value} label={null} style={styles.record}>
       <Row justify="space-between" align="baseline" isWrapping>
         <Text variant="mono" color={host === null ? 'text' : 'accent'}>
           {value || '(empty)'}
         </Text>
         <Text variant="caption" color="muted">
-          {ttlText}
+          {`TTL ${formatTtl(ttl)}`}
         </Text>
       </Row>
       {!isSameName(name, queriedName) && (
@@ -56,6 +53,8 @@ export function DnsView({ result }: ResultViewProps<DnsResult>): ReactElement {
   const records = listUniqueRecords(result.queries);
   const recordTypes = [...new Set(records.map((record) => record.type))];
   const emptyTypes = listEmptyTypes(result);
+  const elapsedMs = getElapsedMs(result);
+  const rating = rateLatency(elapsedMs);
   return (
     <ResultPage>
       {recordTypes.map((type) => (
@@ -86,7 +85,12 @@ export function DnsView({ result }: ResultViewProps<DnsResult>): ReactElement {
         <ValueRow label="Asked for" kind="mono" value={formatHostBothWays(result.name)} />
         <ValueRow label="Status" kind="mono" value={describeStatus(result)} />
         <ValueRow label="Server" kind="mono" value={describeServer(result)} />
-        <ValueRow label="Time" value={formatMs(getElapsedMs(result))} />
+        <ValueRow
+          label="Time"
+          value={formatMs(elapsedMs)}
+          accessory={<Badge {...rating} />}
+          accessoryLabel={rating.label}
+        />
         <Disclosure title="Each query">
           {result.queries.map((query) => (
             <ValueRow

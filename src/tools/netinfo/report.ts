@@ -71,7 +71,7 @@ export function summarizeResult({ links, gatewayPing }: NetinfoResult): Summary 
   if (gatewayPing === null || gatewayPing.error !== null) return { text, tone: 'neutral' };
   const { rttMs } = gatewayPing;
   const pingText =
-    rttMs === null ? 'no reply from the gateway' : `${formatMs(rttMs)} to the gateway`;
+    rttMs === null ? 'no reply from the gateway' : `gateway replied in ${formatMs(rttMs)}`;
   return { text: `${text}, ${pingText}`, tone: rateLatency(rttMs).tone };
 }
 

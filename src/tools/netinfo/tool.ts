@@ -12,7 +12,7 @@ import {
 } from './result';
 import { pingGateway } from './run';
 
-/** It has no form: its parameter is the state of the network. */
+/** It has no fields: its parameter is the state of the network. */
 export const netinfoTool: Tool<NetworkState, GatewayPing, NetinfoResult> = {
   id: 'netinfo',
   title: 'Network info',

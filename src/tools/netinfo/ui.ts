@@ -1,1 +1,2 @@
+export { NetinfoForm as Form } from './form';
 export { NetinfoView as ResultView } from './view';

@@ -6,6 +6,7 @@ import { formatHostBothWays } from '../../net/host';
 import type { ResultViewProps } from '../../runs/tool-ui';
 import { formatCount, formatMs } from '../../text/numbers';
 import { formatList } from '../../text/strings';
+import { rateLatency } from '../../text/tone';
 import { Badge } from '../../ui/badge';
 import { RowCard } from '../../ui/card';
 import { Row } from '../../ui/layout';
@@ -22,11 +23,7 @@ function NameRow({ name, isRunning }: { name: ReverseName; isRunning: boolean })
   const addressText = forwardCheck === 'mismatch' ? ` · points to ${formatList(addresses)}` : '';
   const caption = `TTL ${formatTtl(ttl)}${addressText}`;
   return (
-    <HostTouchable
-      value={hostname}
-      label={`${hostname}, ${checkLabel}, ${caption}`}
-      style={styles.name}
-    >
+    <HostTouchable value={hostname} label={null} style={styles.name}>
       <Row justify="space-between" isWrapping>
         <Text variant="mono" color="accent">
           {formatHostBothWays(hostname)}
@@ -43,6 +40,7 @@ function NameRow({ name, isRunning }: { name: ReverseName; isRunning: boolean })
 export function RdnsView({ result, status }: ResultViewProps<RdnsResult>): ReactElement {
   const { names, response, reverseName, serverLabel } = result;
   const omittedNameCount = response?.omittedNameCount ?? 0;
+  const rating = rateLatency(response?.elapsedMs ?? null);
   return (
     <ResultPage>
       {names.length > 0 && (
@@ -66,7 +64,12 @@ export function RdnsView({ result, status }: ResultViewProps<RdnsResult>): React
             kind="mono"
             value={formatAnsweringServer(serverLabel, response.server)}
           />
-          <ValueRow label="Time" value={formatMs(response.elapsedMs)} />
+          <ValueRow
+            label="Time"
+            value={formatMs(response.elapsedMs)}
+            accessory={<Badge {...rating} />}
+            accessoryLabel={rating.label}
+          />
         </RowCard>
       )}
     </ResultPage>

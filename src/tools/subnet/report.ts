@@ -27,10 +27,15 @@ export function formatHostRange({ firstHostIp, lastHostIp }: SubnetRange): strin
   return firstHostIp === lastHostIp ? firstHostIp : `${firstHostIp} – ${lastHostIp}`;
 }
 
-export function describeSplit({ subnetCount, subnets }: SubnetSplit): string {
+function formatSplitSize({ subnetCount, subnets }: SubnetSplit): string {
   const hostsText = formatLargeCount(subnets[0]?.hostCount ?? '0', 'host');
-  const limitText = String(subnets.length) === subnetCount ? '' : `, first ${subnets.length} shown`;
-  return `${formatLargeCount(subnetCount, 'subnet')} of ${hostsText}${limitText}`;
+  return `${formatLargeCount(subnetCount, 'subnet')} of ${hostsText}`;
+}
+
+export function describeSplit(split: SubnetSplit): string {
+  const listedCount = split.subnets.length;
+  const limitText = String(listedCount) === split.subnetCount ? '' : `, first ${listedCount} shown`;
+  return `${formatSplitSize(split)}${limitText}`;
 }
 
 /** The figures for both the screen and the shared text. */
@@ -49,8 +54,10 @@ export function listFields(result: SubnetResult): [label: string, value: string]
 }
 
 export function summarizeResult(result: SubnetResult): Summary {
-  const hostsText = formatLargeCount(result.hostCount, 'usable host');
-  return { text: `${hostsText} in ${formatRangeCidr(result)}`, tone: 'neutral' };
+  const sizeText = result.split
+    ? formatSplitSize(result.split)
+    : formatLargeCount(result.hostCount, 'usable host');
+  return { text: `${sizeText} in ${formatRangeCidr(result)}`, tone: 'neutral' };
 }
 
 export function formatText(result: SubnetResult): string {

@@ -105,6 +105,12 @@ describe('splitting', () => {
     ]);
   });
 
+  test('the summary gives the size of the split', () => {
+    expect(summarizeResult(calculateResult('192.0.2.0/24', '26')).text).toBe(
+      '4 subnets of 62 hosts in 192.0.2.0/24',
+    );
+  });
+
   test('lists only the start of a large split', () => {
     expect(describeSplit(calculateResult('::/0', '128').split!)).toBe(
       '2¹²⁸ subnets of 1 host, first 256 shown',

@@ -15,12 +15,11 @@ const NO_SUBNETS: SubnetRange[] = [];
 
 function renderSubnet(range: SubnetRange): ReactElement {
   const cidr = formatRangeCidr(range);
-  const hostRange = formatHostRange(range);
   return (
-    <CopyTouchable value={cidr} label={`${cidr}, hosts ${hostRange}`} style={styles.subnet}>
+    <CopyTouchable value={cidr} label={null} style={styles.subnet}>
       <Text variant="mono">{cidr}</Text>
       <Text variant="monoSmall" color="muted">
-        {hostRange}
+        {formatHostRange(range)}
       </Text>
     </CopyTouchable>
   );

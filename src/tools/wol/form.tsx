@@ -1,25 +1,15 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { createRowId } from '../../db/database';
 import type { WolTarget } from '../../db/schema/wol-targets';
 import type { FormProps } from '../../runs/tool-ui';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
-import { TextField } from '../../ui/text-field';
 import { isBroadcastIp } from './destination';
-import {
-  convertToValues,
-  DEFAULT_PORT,
-  getDefaultBroadcastIp,
-  getDefaultValues,
-  MAX_NAME_LENGTH,
-  parseTargetFields,
-  type WolParams,
-} from './input';
+import { convertToValues, getDefaultValues, parseTargetFields, type WolParams } from './input';
 import { getTargetLabel } from './report';
 import { BROADCAST_UNAVAILABLE } from './run';
+import { TargetFields } from './target-fields';
 import { TargetList } from './target-list';
 import { useSavedTargets } from './use-saved-targets';
 
@@ -27,81 +17,47 @@ function hasSameFields(first: WolParams, second: WolParams): boolean {
   return JSON.stringify(convertToValues(first)) === JSON.stringify(convertToValues(second));
 }
 
-function TargetFields({ bindField, services }: FormProps): ReactElement {
-  return (
-    <>
-      <TextField
-        kind="address"
-        label="MAC address"
-        placeholder="AA:BB:CC:DD:EE:FF"
-        {...bindField('target')}
-      />
-      <TextField
-        kind="text"
-        label="Name (optional)"
-        placeholder="Office PC"
-        maxLength={MAX_NAME_LENGTH}
-        {...bindField('name')}
-      />
-      <TextField
-        kind="address"
-        label="IP address (optional)"
-        placeholder="To see when it wakes"
-        {...bindField('deviceIp')}
-      />
-      <Row align="flex-start" isWrapping>
-        <View style={styles.broadcastField}>
-          <TextField
-            kind="address"
-            label="Broadcast address"
-            placeholder={getDefaultBroadcastIp(services.network)}
-            {...bindField('broadcastIp')}
-          />
-        </View>
-        <View style={styles.portField}>
-          <TextField
-            kind="integer"
-            label="Port"
-            placeholder={String(DEFAULT_PORT)}
-            {...bindField('port')}
-          />
-        </View>
-      </Row>
-    </>
-  );
-}
-
 /** The fields both describe the packet to send and edit the selected saved target. */
 export function WolForm(props: FormProps): ReactElement {
-  const { values, setValues, isRunning, services } = props;
+  const { values, setValues, bindField, isRunning, services } = props;
   const { database, network, capabilities } = services;
-  const { targets, hasLoadFailed, reload, save, remove } = useSavedTargets(database);
+  const { targets, hasLoadFailed, reloadTargets, saveTarget, deleteTarget } =
+    useSavedTargets(database);
   // The ID of the picked target, or the one that a new target gets when it is saved.
   const [targetId, setTargetId] = useState(createRowId);
+  const [isEditing, setIsEditing] = useState(true);
 
   const { params } = parseTargetFields(values, network);
   const selectedTarget =
     targets.find((target) => target.id === targetId) ??
     targets.find((target) => target.mac !== '' && target.mac === params?.mac);
-  const canSave =
-    params !== null &&
-    getTargetLabel(params) !== '' &&
-    !(selectedTarget && hasSameFields(selectedTarget, params));
+  const isSaved =
+    params !== null && selectedTarget !== undefined && hasSameFields(selectedTarget, params);
+  const canSave = params !== null && getTargetLabel(params) !== '' && !isSaved;
   const isBroadcastBlocked =
     !capabilities.canMulticast && (params === null || isBroadcastIp(params.broadcastIp, network));
+  // Hiding the fields of a picked target keeps Send on screen, unless one of them has a message.
+  const hasFieldMessage =
+    bindField('target').error !== undefined || bindField('broadcastIp').note !== undefined;
+  const areFieldsShown = isEditing || !isSaved || hasFieldMessage;
 
   function selectTarget(target: WolTarget): void {
     setTargetId(target.id);
+    setIsEditing(target.mac === '');
     setValues(convertToValues(target));
   }
 
   function startNewTarget(): void {
     setTargetId(createRowId());
-    setValues(getDefaultValues({ network }));
+    setIsEditing(true);
+    // An unset field, unlike an empty one, shows no error yet.
+    setValues({ ...getDefaultValues({ network }), target: undefined });
   }
 
-  function saveTarget(): void {
-    if (params) void save({ ...params, id: selectedTarget?.id ?? targetId });
+  function saveFields(): void {
+    if (params === null) return;
+    setIsEditing(false);
+    void saveTarget({ ...params, id: selectedTarget?.id ?? targetId });
   }
 
   return (
@@ -110,7 +66,7 @@ export function WolForm(props: FormProps): ReactElement {
         <Banner
           tone="bad"
           title="Could not load your saved targets"
-          action={{ label: 'Try again', onPress: reload }}
+          action={{ label: 'Try again', onPress: reloadTargets }}
         />
       )}
       {targets.length > 0 && (
@@ -119,10 +75,10 @@ export function WolForm(props: FormProps): ReactElement {
           selectedId={selectedTarget?.id}
           isDisabled={isRunning}
           onSelect={selectTarget}
-          onDelete={remove}
+          onDelete={deleteTarget}
         />
       )}
-      <TargetFields {...props} />
+      {areFieldsShown && <TargetFields {...props} />}
       {isBroadcastBlocked && (
         <Banner
           tone="warning"
@@ -131,12 +87,22 @@ export function WolForm(props: FormProps): ReactElement {
         />
       )}
       <Row isWrapping>
-        <Button
-          label={selectedTarget ? 'Save changes' : 'Save target'}
-          variant="secondary"
-          isDisabled={!canSave}
-          onPress={saveTarget}
-        />
+        {areFieldsShown ? (
+          <Button
+            label={selectedTarget ? 'Save changes' : 'Save target'}
+            variant="secondary"
+            isDisabled={!canSave}
+            onPress={saveFields}
+          />
+        ) : (
+          <Button
+            label="Edit"
+            icon="pencil"
+            variant="secondary"
+            isDisabled={isRunning}
+            onPress={() => setIsEditing(true)}
+          />
+        )}
         {selectedTarget && (
           <Button
             label="New target"
@@ -150,8 +116,3 @@ export function WolForm(props: FormProps): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create((_theme, runtime) => ({
-  broadcastField: { flexBasis: 176 * runtime.fontScale, flexGrow: 3, flexShrink: 1 },
-  portField: { flexBasis: 80 * runtime.fontScale, flexGrow: 1 },
-}));

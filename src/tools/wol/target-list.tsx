@@ -24,14 +24,16 @@ function TargetRow({
 }: TargetRowProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   const label = getTargetLabel(target);
-  const macText = target.mac || 'Needs a MAC address';
+  const subtitle = label === target.mac ? undefined : target.mac || 'Needs a MAC address';
   return (
     <Row>
       <Column isFlexible>
         <ListRow
           title={label}
-          subtitle={label === target.mac ? undefined : macText}
-          accessibilityLabel={`${label}, ${macText}${isSelected ? ', selected' : ''}`}
+          subtitle={subtitle}
+          accessibilityLabel={[label, subtitle, isSelected && 'selected']
+            .filter(Boolean)
+            .join(', ')}
           icon={isSelected ? 'check' : 'power'}
           iconTone={isSelected ? 'accent' : 'neutral'}
           isSelected={isSelected}

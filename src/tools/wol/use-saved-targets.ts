@@ -7,17 +7,17 @@ import { saveOrShowError, showToast } from '../../ui/toast';
 interface SavedTargets {
   targets: WolTarget[];
   hasLoadFailed: boolean;
-  reload: () => Promise<void>;
-  /** Like `remove`, it reports success and failure with a toast, and never rejects. */
-  save: (target: WolTarget) => Promise<void>;
-  remove: (target: WolTarget) => Promise<void>;
+  reloadTargets: () => Promise<void>;
+  /** Like `deleteTarget`, it reports success and failure with a toast, and never rejects. */
+  saveTarget: (target: WolTarget) => Promise<void>;
+  deleteTarget: (target: WolTarget) => Promise<void>;
 }
 
 export function useSavedTargets(database: Database): SavedTargets {
   const [targets, setTargets] = useState<WolTarget[]>([]);
   const [hasLoadFailed, setHasLoadFailed] = useState(false);
 
-  const reload = useCallback(
+  const reloadTargets = useCallback(
     () =>
       listWolTargets(database).then(
         (loadedTargets) => {
@@ -30,20 +30,20 @@ export function useSavedTargets(database: Database): SavedTargets {
   );
 
   useEffect(() => {
-    void reload();
-  }, [reload]);
+    void reloadTargets();
+  }, [reloadTargets]);
 
   async function applyWrite(write: Promise<void>, successMessage: string): Promise<void> {
     if (!(await saveOrShowError(write))) return;
-    await reload();
+    await reloadTargets();
     showToast(successMessage);
   }
 
   return {
     targets,
     hasLoadFailed,
-    reload,
-    save: (target) => applyWrite(saveWolTarget(database, target), 'Target saved'),
-    remove: (target) => applyWrite(deleteWolTarget(database, target.id), 'Target deleted'),
+    reloadTargets,
+    saveTarget: (target) => applyWrite(saveWolTarget(database, target), 'Target saved'),
+    deleteTarget: (target) => applyWrite(deleteWolTarget(database, target.id), 'Target deleted'),
   };
 }

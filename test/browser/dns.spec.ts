@@ -20,6 +20,7 @@ const ZONE: Answer[] = [
 const test = appTest.extend<{
   resolver: { address: { ip: string; port: number }; records: Answer[] };
 }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern
   resolver: async ({}, runTest) => {
     const records = [...ZONE];
     const socket = createSocket('udp4', (query, client) => {

@@ -1,0 +1,1 @@
+export { WifiView as ResultView } from './view';

@@ -13,6 +13,7 @@ import { subnetTool } from './subnet/tool';
 import { tlsTool } from './tls/tool';
 import { traceTool } from './trace/tool';
 import { whoisTool } from './whois/tool';
+import { wifiTool } from './wifi/tool';
 import { wolTool } from './wol/tool';
 
 /** Every tool, in display order within its group. */
@@ -21,6 +22,7 @@ export const TOOLS: readonly AnyTool[] = [
   portTool,
   netinfoTool,
   publicipTool,
+  wifiTool,
   pingTool,
   traceTool,
   speedTool,

@@ -14,6 +14,7 @@ export const LOCATION_PERMISSIONS = ['undetermined', 'granted', 'approximate', '
 export const STORE_ANSWERS = [
   'purchased',
   'pending',
+  'unconfirmed',
   'cancelled',
   'refused',
   'unreachable',

@@ -40,10 +40,12 @@ function calculateEntitlement(purchase: DevState['purchase'], nowMs: number): En
 export function createSandboxBilling(dev: DevStore, clock: Clock): Billing {
   let cache: EntitlementCache | undefined;
 
+  function isStoreUnreachable(): boolean {
+    return dev.state.storeAnswer === 'unreachable' || dev.state.connection === 'offline';
+  }
+
   function requireStore(): void {
-    if (dev.state.storeAnswer === 'unreachable' || dev.state.connection === 'offline') {
-      throw new Error('The sandbox store is unreachable');
-    }
+    if (isStoreUnreachable()) throw new Error('The sandbox store is unreachable');
   }
 
   async function getEntitlement(): Promise<Entitlement> {
@@ -76,12 +78,17 @@ export function createSandboxBilling(dev: DevStore, clock: Clock): Billing {
     },
 
     async purchase(plan) {
-      requireStore();
-      const { storeAnswer, hasSubscribedBefore } = dev.state;
-      if (storeAnswer === 'refused') throw new Error('The sandbox store refused the payment');
-      if (storeAnswer === 'cancelled') return 'cancelled';
+      if (isStoreUnreachable()) return 'failed';
+      const { storeAnswer, hasSubscribedBefore, purchase } = dev.state;
+      if (purchase && storeAnswer === 'unconfirmed') return 'already-owned';
+      if (purchase && !purchase.isPending) {
+        await cache?.save(await getEntitlement());
+        return 'restored';
+      }
+      if (storeAnswer === 'refused' || storeAnswer === 'cancelled') return storeAnswer;
 
-      const isPending = storeAnswer === 'pending';
+      // The dev panel approves both a pending and an unconfirmed purchase.
+      const isPending = storeAnswer === 'pending' || storeAnswer === 'unconfirmed';
       await dev.update({
         purchase: {
           plan,
@@ -91,7 +98,7 @@ export function createSandboxBilling(dev: DevStore, clock: Clock): Billing {
         },
         hasSubscribedBefore: hasSubscribedBefore || plan !== 'lifetime',
       });
-      if (isPending) return 'pending';
+      if (isPending) return storeAnswer;
       await cache?.save(await getEntitlement());
       return 'purchased';
     },

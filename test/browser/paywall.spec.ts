@@ -5,6 +5,13 @@ const TRACE_LAUNCH = {
   canned: { hosts: { '192.168.1.1': {} } },
 };
 
+const OWNED_PURCHASE = {
+  plan: 'lifetime',
+  purchasedAtMs: 0,
+  hasTrial: false,
+  isPending: false,
+} as const;
+
 async function runTrace(app) {
   await app.pressRun();
   await app.waitForStatus('Finished');
@@ -71,4 +78,33 @@ test('the trial is not offered to an earlier subscriber', async ({ app }) => {
 
   await expect(app.getButton(/^Subscribe/)).toBeVisible();
   await expect(app.getText(/free trial|Free for/)).toHaveCount(0);
+});
+
+test('an unconfirmed purchase says so, and turns premium on once confirmed', async ({ app }) => {
+  await app.launch({ path: '/paywall', devState: { storeAnswer: 'unconfirmed' } });
+
+  await app.press(/^Subscribe/);
+
+  await expect(app.getText('Bought, but not confirmed yet')).toBeVisible();
+  await expect(app.getButton(/^Subscribe/)).toHaveCount(0);
+  await app.reviewScreen('paywall-unconfirmed');
+  await app.updateDevState({ purchase: OWNED_PURCHASE });
+  await expect(app.getText('Every tool, without limits')).toHaveCount(0);
+});
+
+test('an owner is told so instead of being charged again', async ({ app }) => {
+  await app.launch({
+    path: '/paywall',
+    devState: { storeAnswer: 'unconfirmed', purchase: OWNED_PURCHASE },
+  });
+
+  await app.press(/^Subscribe/);
+  await expect(app.getText('You were not charged again')).toBeVisible();
+  await app.updateDevState({ storeAnswer: 'purchased' });
+  await app.press(/^Subscribe/);
+
+  await expect(app.getText('It is on again')).toBeVisible();
+  expect(await app.executeSql('SELECT plan FROM entitlements WHERE premium')).toEqual([
+    ['lifetime'],
+  ]);
 });

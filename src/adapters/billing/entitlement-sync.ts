@@ -84,6 +84,11 @@ export class EntitlementSync {
     });
   }
 
+  /** Whether the phone's store reports a paid purchase, verified or not. */
+  async hasOwnedPurchase(): Promise<boolean> {
+    return Boolean((await this.listPurchases())?.owned.length);
+  }
+
   /** Serializes passes, so that a slow answer cannot overwrite a later one. */
   private enqueueTask<Value>(task: () => Promise<Value>): Promise<Value> {
     const result = this.queueTail.then(task);
@@ -112,11 +117,13 @@ export class EntitlementSync {
     const entitlement = chooseEntitlement({ cached, verified, isComplete });
     if (entitlement) await this.cache.save(entitlement);
 
-    const verifiedTokens = new Set(verified.map(({ purchaseToken }) => purchaseToken));
     const finishResults = await Promise.allSettled(
-      unfinished
-        .filter((purchase) => verifiedTokens.has(purchase.purchaseToken))
-        .map((purchase) => this.finishPurchase(purchase)),
+      unfinished.map(async (purchase) => {
+        const answer = verified.find(
+          ({ purchaseToken }) => purchaseToken === purchase.purchaseToken,
+        );
+        if (answer) await this.finishPurchase(purchase, answer);
+      }),
     );
     const isFinished = finishResults.every(({ status }) => status === 'fulfilled');
     return { entitlement, isSettled: isComplete && isFinished };
@@ -150,9 +157,12 @@ export class EntitlementSync {
     return state && state.status !== 'pending' ? convertToEntitlement(state, token) : null;
   }
 
-  private async finishPurchase(purchase: PaidPurchase): Promise<void> {
+  private async finishPurchase(purchase: PaidPurchase, answer: Entitlement): Promise<void> {
+    const { api, store } = this.dependencies;
     // If finishing fails, the store's list supplies the purchase to the next pass.
     this.deliveredPurchases.delete(purchase.id);
-    await this.dependencies.api.finishTransaction({ purchase, isConsumable: false });
+    // Google refunds what is never acknowledged, which is right for a purchase that gave nothing.
+    if (store === 'google' && (!answer.premium || isAcknowledged(purchase))) return;
+    await api.finishTransaction({ purchase, isConsumable: false });
   }
 }

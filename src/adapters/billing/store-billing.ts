@@ -1,3 +1,4 @@
+import type { Purchase } from 'expo-iap';
 import { BUNDLE_ID, PRODUCT_IDS } from '../../config/app-identity';
 import type {
   Billing,
@@ -23,8 +24,13 @@ export interface StoreBillingDependencies extends SyncDependencies {
   subscribeToResume(listener: () => void): Unsubscribe;
 }
 
+interface Connection {
+  cache: EntitlementCache;
+  sync: EntitlementSync;
+}
+
 export class StoreBilling implements Billing {
-  private connection: { cache: EntitlementCache; sync: EntitlementSync } | null = null;
+  private connection: Connection | null = null;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly dependencies: StoreBillingDependencies) {}
@@ -60,6 +66,12 @@ export class StoreBilling implements Billing {
     const { api, verifyReceipt } = this.dependencies;
     // Without a backend a payment could never be verified, so none is taken.
     if (verifyReceipt === null) return 'failed';
+    // The stores would sell a second plan to someone whose first is not verified yet.
+    const entitlement = await this.getEntitlement().catch(() => null);
+    if (entitlement?.premium) return 'restored';
+    if (!entitlement && (await this.getConnection().sync.hasOwnedPurchase()))
+      return 'already-owned';
+
     const offers = await fetchOffers(api).catch(() => []);
     const offer = offers.find((candidate) => candidate.plan === plan);
     if (!offer) return 'failed';
@@ -75,18 +87,20 @@ export class StoreBilling implements Billing {
     await connectToStore(api);
     // On iOS this asks for a sign-in. If that fails, the phone may still list the purchase.
     const [refresh] = await Promise.allSettled([api.restorePurchases()]);
+    const latestPurchase = await this.findLatestPurchase();
+    if (latestPurchase) this.getConnection().sync.addDeliveredPurchase(latestPurchase);
     const entitlement = await this.getEntitlement();
     if (!entitlement.premium && refresh.status === 'rejected') throw refresh.reason;
     return entitlement;
   }
 
   async getEntitlement(): Promise<Entitlement> {
-    return this.getSync().checkEntitlement();
+    return this.getConnection().sync.checkEntitlement();
   }
 
   async openSubscriptionManagement(): Promise<void> {
     const { api } = this.dependencies;
-    const plan = this.connection?.cache.read()?.plan;
+    const plan = this.getConnection().cache.read()?.plan;
     await connectToStore(api);
     await api.deepLinkToSubscriptions({
       packageNameAndroid: BUNDLE_ID,
@@ -94,9 +108,18 @@ export class StoreBilling implements Billing {
     });
   }
 
-  private getSync(): EntitlementSync {
+  private getConnection(): Connection {
     if (!this.connection) throw new Error('Billing.connect has not been called');
-    return this.connection.sync;
+    return this.connection;
+  }
+
+  /** The default list omits an iOS subscription in grace, and an Android one that is on hold. */
+  private async findLatestPurchase(): Promise<Purchase | undefined> {
+    const purchases = await this.dependencies.api.getAvailablePurchases({
+      onlyIncludeActiveItemsIOS: false,
+      includeSuspendedAndroid: true,
+    });
+    return purchases.sort((first, second) => second.transactionDate - first.transactionDate)[0];
   }
 
   private async confirmPayment(result: PaymentResult): Promise<PurchaseOutcome> {
@@ -107,11 +130,14 @@ export class StoreBilling implements Billing {
     }
     if (result.purchase.purchaseState === 'pending') return 'pending';
 
-    this.getSync().addDeliveredPurchase(result.purchase);
-    const entitlement = await this.getEntitlement().catch(() => null);
-    if (entitlement?.premium) return 'purchased';
+    const { cache, sync } = this.getConnection();
+    const previousEntitlement = cache.read();
+    sync.addDeliveredPurchase(result.purchase);
+    const isSettled = await sync.settleTransactions().catch(() => false);
+    const entitlement = cache.read();
+    if (entitlement?.premium && entitlement !== previousEntitlement) return 'purchased';
     // iOS can answer with an old, expired transaction. It is finished now, so a retry succeeds.
-    return entitlement && result.purchase.purchaseToken ? 'failed' : 'unconfirmed';
+    return isSettled && result.purchase.purchaseToken ? 'failed' : 'unconfirmed';
   }
 
   private async settleWithRetries(retryCount = 0): Promise<void> {

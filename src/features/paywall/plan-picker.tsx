@@ -1,32 +1,31 @@
 import { useState, type ReactElement } from 'react';
-import type { PaidPlan, Product } from '../../ports/billing';
-import { Banner } from '../../ui/banner';
+import type { PaidPlan, Product, PurchaseOutcome } from '../../ports/billing';
 import { Button } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
 import { OptionCard } from '../../ui/option-card';
 import { Text } from '../../ui/text';
-import { showErrorToast, showToast } from '../../ui/toast';
 import { useApp } from '../use-app';
-import { describePlan, describeTerms, formatBilledAmount, PLAN_NAMES } from './plan-text';
+import {
+  describePlan,
+  describeTerms,
+  formatBilledAmount,
+  formatPurchaseLabel,
+  PLAN_NAMES,
+} from './plan-text';
+import { OutcomeBanner, showOutcomeToast } from './purchase-outcome';
 
 export function PlanPicker({ products }: { products: Product[] }): ReactElement {
   const { billing } = useApp().ports;
   const [chosenPlan, setChosenPlan] = useState<PaidPlan>('yearly');
   const [isPurchasing, setIsPurchasing] = useState(false);
-  const [isPending, setIsPending] = useState(false);
+  const [lastOutcome, setLastOutcome] = useState<PurchaseOutcome | null>(null);
   const selectedProduct = products.find(({ plan }) => plan === chosenPlan) ?? products[0];
 
   async function purchasePlan(plan: PaidPlan): Promise<void> {
     setIsPurchasing(true);
-    try {
-      const outcome = await billing.purchase(plan);
-      setIsPending(outcome === 'pending');
-      if (outcome === 'purchased') showToast('Premium is on');
-    } catch {
-      showErrorToast(
-        'The store did not accept the purchase. Check your payment method and try again.',
-      );
-    }
+    const outcome = await billing.purchase(plan);
+    setLastOutcome(outcome);
+    showOutcomeToast(outcome);
     setIsPurchasing(false);
   }
 
@@ -56,17 +55,11 @@ export function PlanPicker({ products }: { products: Product[] }): ReactElement 
           );
         })}
       </Column>
-      {isPending && (
-        <Banner
-          tone="neutral"
-          title="Waiting for the store"
-          message="Premium turns on by itself once the payment is approved."
-        />
-      )}
-      {selectedProduct && (
+      <OutcomeBanner outcome={lastOutcome} />
+      {selectedProduct && lastOutcome !== 'unconfirmed' && (
         <>
           <Button
-            label={`${selectedProduct.plan === 'lifetime' ? 'Buy' : 'Subscribe'} for ${formatBilledAmount(selectedProduct)}`}
+            label={isPurchasing ? 'Contacting the store…' : formatPurchaseLabel(selectedProduct)}
             isDisabled={isPurchasing}
             onPress={() => void purchasePlan(selectedProduct.plan)}
           />

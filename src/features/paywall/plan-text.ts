@@ -17,6 +17,10 @@ export function formatBilledAmount(product: Product): string {
   return `${product.displayPrice} ${PLAN_PERIODS[product.plan]}`;
 }
 
+export function formatPurchaseLabel(product: Product): string {
+  return `${product.plan === 'lifetime' ? 'Buy' : 'Subscribe'} for ${formatBilledAmount(product)}`;
+}
+
 export function describePlan({ plan, trialDays }: Product): string {
   if (plan === 'lifetime') return 'Pay once and keep it';
   return trialDays === null ? 'Renews until you cancel' : `After a ${trialDays}-day free trial`;
@@ -37,5 +41,5 @@ export function describeActivePlan(entitlement: Entitlement, nowMs: number): str
   const { expiresAt } = entitlement;
   if (expiresAt === null) return 'Yours for good';
   if (expiresAt.getTime() < nowMs) return 'Waiting for the store to confirm the renewal';
-  return `${entitlement.inTrial ? 'Free trial' : 'Paid'} until ${formatDate(expiresAt)}`;
+  return `${entitlement.inTrial ? 'Free trial' : 'Active'} until ${formatDate(expiresAt)}`;
 }

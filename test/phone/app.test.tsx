@@ -2,8 +2,9 @@ import { afterAll, afterEach, beforeAll, expect, jest, test } from '@jest/global
 import { act, fireEvent, render, screen } from '@testing-library/react-native/pure';
 import { requestForegroundPermissionsAsync } from 'expo-location';
 import { router } from 'expo-router';
-import { AppRegistry } from 'react-native';
+import { AppRegistry, Linking } from 'react-native';
 import { createProbePrimitives } from '../../modules/net-probe/src/create-probe-primitives';
+import { URL_SCHEME, WIDGET_URL } from '../../src/config/app-identity';
 import { DAY_MS } from '../../src/text/time';
 import { findTool, TOOLS } from '../../src/tools/registry';
 import { createCannedPrimitives } from '../canned/create-canned-primitives';
@@ -64,6 +65,11 @@ async function openScreen(pathname: string, params?: Record<string, string>): Pr
     if (router.canDismiss()) router.dismissAll();
     router.navigate({ pathname, params });
   });
+}
+
+async function deliverLink(url: string): Promise<void> {
+  const [, handleLink] = jest.mocked(Linking.addEventListener).mock.lastCall!;
+  await act(() => handleLink({ url }));
 }
 
 beforeAll(async () => {
@@ -129,7 +135,21 @@ test.each([
   expect(await screen.findByText(text)).toBeTruthy();
 });
 
-test('nothing has probed before the first run', () => {
+test("the widget's link opens Network info", async () => {
+  await deliverLink(WIDGET_URL);
+
+  expect(await screen.findByRole('heading', { name: 'Network info' })).toBeTruthy();
+});
+
+test('a link prefills a tool', async () => {
+  await deliverLink(`${URL_SCHEME}://tool/ping?target=example.org`);
+
+  expect(await screen.findByDisplayValue('example.org')).toBeTruthy();
+});
+
+test('neither the launch nor a link has started a probe', async () => {
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
   expect(primitives.calls).toEqual([]);
 });
 

@@ -56,6 +56,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  // One for each platform, also on two cores.
+  maxWorkers: 2,
   // The first test of a run also transforms the whole app.
   testTimeout: 180_000,
 };

@@ -25,7 +25,7 @@ export const LOOPBACK_NETWORK: NetworkState = {
 
 const SLOW_PRESS_MS = 350;
 const SEED_PROFILE = `INSERT INTO profiles VALUES ('profile', '[]', 0, 0, 'system', 1000)`;
-const SEED_PREMIUM = `INSERT INTO entitlements VALUES (1, 1, 'lifetime', NULL, 0, 0)`;
+const SEED_PREMIUM = `INSERT INTO entitlements VALUES (1, 1, 'lifetime', NULL, 0, 0, NULL)`;
 const LIFETIME_PURCHASE = {
   plan: 'lifetime',
   purchasedAtMs: 0,

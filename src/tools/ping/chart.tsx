@@ -1,8 +1,12 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { use, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
-import { LineChart, type LineChartProps } from 'react-native-wagmi-charts';
+import {
+  LineChart,
+  LineChartDimensionsContext,
+  type LineChartProps,
+} from 'react-native-wagmi-charts';
 import { formatCount } from '../../text/numbers';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
@@ -65,8 +69,28 @@ function BackgroundLayer({ model, width }: LayerProps): ReactElement {
   );
 }
 
-function LineLayer({ model, width }: LayerProps): ReactElement {
+/**
+ * Draws the enclosing `LineChart`'s path. `LineChart.Path` animates between paths, which distorts
+ * the gaps, and it forwards the `isTransitionEnabled` option to the SVG element as an invalid prop.
+ */
+function StaticLine(): ReactElement {
   const { colors } = useUnistyles().theme;
+  const { path, width, chartDrawingHeight } = use(LineChartDimensionsContext);
+  return (
+    <Svg width={width} height={chartDrawingHeight}>
+      <Path
+        d={path}
+        fill="none"
+        stroke={colors.accent}
+        strokeWidth={2.5}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
+}
+
+function LineLayer({ model, width }: LayerProps): ReactElement {
   return (
     <LineChart.Provider
       data={model.points.map(({ seq, rttMs }) => ({ timestamp: seq, value: rttMs }))}
@@ -80,16 +104,7 @@ function LineLayer({ model, width }: LayerProps): ReactElement {
         yGutter={PLOT_GUTTER}
         shape={createGapCurve(model.points)}
       >
-        <LineChart.Path
-          color={colors.accent}
-          width={2.5}
-          showInactivePath={false}
-          pathProps={{
-            isTransitionEnabled: false,
-            strokeLinecap: 'round',
-            strokeLinejoin: 'round',
-          }}
-        />
+        <StaticLine />
       </LineChart>
     </LineChart.Provider>
   );

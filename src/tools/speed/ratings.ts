@@ -2,7 +2,7 @@ import type { Tone } from '../../text/tone';
 import { getWorstLoadedLatencyMs, type SpeedResult } from './result';
 
 /** An increase under load that people notice in a call or a game. */
-const BUFFERBLOAT_THRESHOLD_MS = 100;
+export const BUFFERBLOAT_THRESHOLD_MS = 100;
 
 interface Metric {
   getValue: (result: SpeedResult) => number | null;

@@ -139,6 +139,8 @@ export interface Tool<Params, Event, Result extends object> {
   getProgress?(result: Result): number | null;
   /** A toast to show when this value first becomes non-null during a run. */
   getToast?(result: Result): string | null;
+  /** Brings a result up to date with later edits, such as a device's new name, before an export. */
+  refreshResult?(result: Result, database: Database): Promise<Result>;
   toTable?(result: Result): Table;
   /** An extra export format, such as PEM. */
   toFile?(result: Result): SharedFile & { label: string };

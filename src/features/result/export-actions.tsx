@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
+import type { Device } from '../../ports/device';
 import { createCsvFile, createJsonFile, formatEntryText } from '../../runs/export';
 import type { HistoryEntry } from '../../runs/history-entry';
 import type { AnyTool } from '../../runs/tool';
-import type { Device } from '../../ports/device';
 import { IconButton } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { MenuSheet, type MenuItem } from '../../ui/menu-sheet';
@@ -51,21 +51,30 @@ export function ExportActions({
   tool: AnyTool;
   entry: HistoryEntry;
 }): ReactElement {
-  const { device } = useApp().ports;
+  const { database, ports } = useApp();
   const { copyText } = useValueActions();
   const [menu, setMenu] = useState<{ items: MenuItem[]; isOpen: boolean } | null>(null);
+
+  async function refreshEntry(): Promise<HistoryEntry> {
+    if (!entry.result || !tool.refreshResult) return entry;
+    return {
+      ...entry,
+      result: await tool.refreshResult(entry.result, database).catch(() => entry.result),
+    };
+  }
+
+  async function copyResult(): Promise<void> {
+    copyText(formatEntryText(tool, await refreshEntry()));
+  }
+
+  async function openShareMenu(): Promise<void> {
+    setMenu({ items: listShareItems(ports.device, tool, await refreshEntry()), isOpen: true });
+  }
+
   return (
     <Row gap="none">
-      <IconButton
-        label="Copy result"
-        icon="copy"
-        onPress={() => copyText(formatEntryText(tool, entry))}
-      />
-      <IconButton
-        label="Share result"
-        icon="share"
-        onPress={() => setMenu({ items: listShareItems(device, tool, entry), isOpen: true })}
-      />
+      <IconButton label="Copy result" icon="copy" onPress={() => void copyResult()} />
+      <IconButton label="Share result" icon="share" onPress={() => void openShareMenu()} />
       {menu && (
         <MenuSheet title="Share" {...menu} onClose={() => setMenu({ ...menu, isOpen: false })} />
       )}

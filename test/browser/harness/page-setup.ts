@@ -5,6 +5,8 @@ import { migrateDatabase, type MigrationBundle } from '../../../src/db/migrate';
 import type { SqlConnection } from '../../../src/ports/database';
 import type { SharedFile } from '../../../src/ports/device';
 import type { NetworkState } from '../../../src/ports/network';
+import { ProbeError } from '../../../src/ports/probe-error';
+import type { ProbePrimitives } from '../../../src/ports/probe-primitives';
 import type { Widget } from '../../../src/ports/widget';
 import {
   createCannedPrimitives,
@@ -35,6 +37,14 @@ declare global {
   var controls: PageControls;
 }
 
+/** This script and the app each bundle their own ProbeError. Makes ours pass the app's `instanceof`. */
+async function inheritAppProbeError(primitives: ProbePrimitives) {
+  const appError = await primitives
+    .browseSystemServices({ types: [], durationMs: 0 }, () => undefined)
+    .catch((error) => error);
+  Object.setPrototypeOf(ProbeError.prototype, Object.getPrototypeOf(appError));
+}
+
 export function setUpPage(options: PageOptions, cannedNetwork: CannedNetwork | null): void {
   const mediaQueries: MediaQueryList[] = [];
   const matchMedia = window.matchMedia.bind(window);
@@ -45,6 +55,7 @@ export function setUpPage(options: PageOptions, cannedNetwork: CannedNetwork | n
   };
 
   globalThis.adaptDevPlatform = async (platform, dev) => {
+    await inheritAppProbeError(platform.primitives);
     const { database } = platform;
     const [versionRow] = await database.execute('PRAGMA user_version', []);
     if (versionRow?.[0] === 0 && options.seedStatements.length > 0) {

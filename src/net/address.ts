@@ -12,8 +12,14 @@ export function stripZone(ip: string): string {
   return ip.replace(/%.*$/, '');
 }
 
+function readAddress(ip: string): ipaddr.IPv4 | ipaddr.IPv6 {
+  // ipaddr.js would read "::192.0.2.1" as "::ffff:192.0.2.1", which is another address.
+  return ipaddr.parse(stripZone(ip).replace(/^::(?=\d+\.)/, '::0:'));
+}
+
 /** Accepts dotted decimal only. ipaddr.js would read "1.2" and "010.1.1.1" as other addresses. */
 function parseIpv4(text: string): Parsed<string> {
+  if (/^(\d+\.){3}\d+-[\d.]+$/.test(text)) return rejectValue('Enter one address, not a range.');
   const octets = text.split('.');
   if (octets.length !== 4 || !octets.every((octet) => /^\d+$/.test(octet))) {
     return rejectValue('An IPv4 address has four numbers with dots between, like 192.168.1.10.');
@@ -41,7 +47,7 @@ function parseIpv6(text: string): Parsed<string> {
   if (!ipaddr.IPv6.isValid(address) || !/^(%[\w.-]{1,15})?$/.test(zoneSuffix)) {
     return rejectValue('This is not a valid IPv6 address. One looks like 2001:db8::1.');
   }
-  return acceptValue(ipaddr.IPv6.parse(address).toRFC5952String() + zoneSuffix);
+  return acceptValue(convertBytesToIp(convertIpToBytes(address)) + zoneSuffix);
 }
 
 /** Parses a bare IP literal into its canonical text, keeping an IPv6 zone. */
@@ -54,12 +60,17 @@ export function isIp(text: string): boolean {
 }
 
 export function convertIpToBytes(ip: string): number[] {
-  return ipaddr.parse(stripZone(ip)).toByteArray();
+  return readAddress(ip).toByteArray();
 }
 
 export function convertBytesToIp(bytes: ArrayLike<number>): string {
   const address = ipaddr.fromByteArray(Array.from(bytes));
   return address instanceof ipaddr.IPv6 ? address.toRFC5952String() : address.toString();
+}
+
+/** Converts "::ffff:192.0.2.1", as dual-stack servers log an IPv4 client, to "192.0.2.1". */
+export function unmapIpv4(ip: string): string {
+  return getIpRange(ip) === 'ipv4Mapped' ? convertBytesToIp(convertIpToBytes(ip).slice(-4)) : ip;
 }
 
 export function convertIpToInteger(ip: string): bigint {
@@ -86,5 +97,5 @@ export type IpRange = ReturnType<ipaddr.IPv4['range']> | ReturnType<ipaddr.IPv6[
 
 /** Returns the special-purpose range that holds `ip`, or `unicast` for a public address. */
 export function getIpRange(ip: string): IpRange {
-  return ipaddr.parse(stripZone(ip)).range();
+  return readAddress(ip).range();
 }

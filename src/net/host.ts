@@ -1,12 +1,25 @@
 import punycode from 'punycode/punycode.js';
-import { parseIp } from './address';
-import { acceptValue, normalizeTypedText, parsePort, rejectValue, type Parsed } from './parsed';
+import { parseIp, unmapIpv4 } from './address';
+import { parseMac } from './mac';
+import {
+  acceptValue,
+  normalizeTypedText,
+  parsePort,
+  rejectValue,
+  removeQuotes,
+  type Parsed,
+} from './parsed';
 
 /** Longer than any URL that browsers reliably accept. */
 const MAX_INPUT_LENGTH = 8192;
 /** RFC 1035 limits, in ASCII characters. */
 const MAX_NAME_LENGTH = 253;
 const MAX_LABEL_LENGTH = 63;
+
+/** Control characters, line separators and bidirectional overrides. */
+const UNPRINTABLE_CHARACTER = /[^ -~\u00a0-\u2027\u202f-\u205f\u2070-\uffff]/;
+/** Punctuation that no name holds: ASCII, Latin-1, curly quotes and the like, and CJK. */
+const PUNCTUATION = /[^\w.\u0080-\uffff-]|[¡-¶»-¿\u2016-\u205e\u3001\u3008-\u301f]/;
 
 export interface HostTarget {
   /** What goes on the wire: a canonical IP literal, or a lower-case ASCII name. */
@@ -25,7 +38,10 @@ export interface HostTarget {
 }
 
 function parseName(text: string): Parsed<string> {
-  const invalidCharacter = /[^\w.\u0080-\uffff-]/.exec(text)?.[0];
+  if (UNPRINTABLE_CHARACTER.test(text)) {
+    return rejectValue('This name has an invisible character in it. Type it instead of pasting.');
+  }
+  const invalidCharacter = PUNCTUATION.exec(text)?.[0];
   if (invalidCharacter !== undefined) {
     return rejectValue(`A host name cannot contain “${invalidCharacter}”.`);
   }
@@ -40,16 +56,17 @@ function parseName(text: string): Parsed<string> {
   if (labels.some((label) => label.length > MAX_LABEL_LENGTH)) {
     return rejectValue(`Each part of a host name can have at most ${MAX_LABEL_LENGTH} characters.`);
   }
-  if (labels.some((label) => label.startsWith('-') || label.endsWith('-'))) {
+  if (text.split('.').some((label) => label.startsWith('-') || label.endsWith('-'))) {
     return rejectValue('No part of a host name can start or end with a hyphen.');
   }
   return acceptValue(name);
 }
 
-/** Returns the Unicode form of a name, or the name itself when its punycode is malformed. */
+/** Returns the Unicode form of a name, or the name itself if that is malformed or unprintable. */
 export function decodeName(name: string): string {
   try {
-    return punycode.toUnicode(name);
+    const unicodeName = punycode.toUnicode(name);
+    return UNPRINTABLE_CHARACTER.test(unicodeName) ? name : unicodeName;
   } catch {
     return name;
   }
@@ -60,27 +77,41 @@ function splitPort(authority: string): { hostText: string; portText: string | un
   return { hostText: match?.[1] ?? authority, portText: match?.[2] };
 }
 
-/** Resolvers read a name with a numeric last label as an IPv4 address, so it must be a valid one. */
 function resemblesIp(hostText: string): boolean {
-  return hostText.includes(':') || /(^|[.,])(\d+|0x[\da-f]+)$/i.test(hostText);
+  // Resolvers read a name with a numeric last label as an IPv4 address, so it must be a valid one.
+  const hasNumericLastLabel = /(^|[.,])(\d+|0x[\da-f]+)$/i.test(hostText);
+  // As in "192.168.1.x" and "192.168.1.1O". No top-level domain looks like either ending.
+  const hasMistypedLastOctet = /^(\d+\.){3}(\d[^.]*|[^.])$/.test(hostText);
+  return hostText.includes(':') || hasNumericLastLabel || hasMistypedLastOctet;
+}
+
+function parseIpHost(hostText: string): Parsed<string> {
+  const ip = parseIp(hostText);
+  if (ip.ok) return acceptValue(unmapIpv4(ip.value));
+  return parseMac(hostText).ok
+    ? rejectValue('This is a MAC address. Enter the device’s IP address, which a LAN scan shows.')
+    : ip;
 }
 
 /** The one parser for hosts: a name, an IP literal, either with a port, or a whole URL. */
 export function parseHost(text: string | undefined): Parsed<HostTarget> {
   if ((text ?? '').length > MAX_INPUT_LENGTH)
     return rejectValue('This is too long for an address.');
-  const unquotedText = (text ?? '').trim().replace(/^[<"'“‘`](.*)[>"'”’`]$/, '$1');
   const [, prefix, authority = '', suffix = ''] =
-    /^([^/?#]*:\/\/|\/\/)?([^/\\?#]*)([^]*)$/.exec(unquotedText) ?? [];
+    /^([^/?#]*:\/\/|\/\/)?([^/\\?#]*)([^]*)$/.exec(removeQuotes(text)) ?? [];
   const userInfoEnd = authority.lastIndexOf('@');
   const { hostText, portText } = splitPort(normalizeTypedText(authority.slice(userInfoEnd + 1)));
   if (hostText === '') return rejectValue('Enter a host name or an IP address.');
   if (/\s/.test(hostText)) return rejectValue('Enter one host, with no spaces in it.');
+  // As in "https//example.com", "http:/example.com" and "https://https://example.com".
+  if (/^https?\.?$/i.test(hostText)) {
+    return rejectValue('Check the start of this link. It should look like https://example.com.');
+  }
 
   // A URL escapes the zone separator of an IPv6 literal (RFC 6874).
   const bareHost = (prefix ? hostText.replace('%25', '%') : hostText).replace(/\.$/, '');
   const isIp = resemblesIp(bareHost);
-  const host = isIp ? parseIp(bareHost) : parseName(bareHost);
+  const host = isIp ? parseIpHost(bareHost) : parseName(bareHost);
   if (!host.ok) return host;
   const port = portText === undefined ? acceptValue(null) : parsePort(portText);
   if (!port.ok) return port;

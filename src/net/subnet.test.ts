@@ -4,6 +4,8 @@ import { formatCidr, getBroadcastIp, isInSubnet, parseSubnet } from './subnet';
 test.each([
   '192.0.2.10/24',
   ' 192.0.2.10 / 24 ',
+  '192.0.2.10\\24',
+  '"192.0.2.10/24"',
   '192.0.2.10 255.255.255.0',
   '192.0.2.10/255.255.255.0',
 ])('parseSubnet reads %j as a /24', (text) => {
@@ -12,6 +14,9 @@ test.each([
 
 test.each([
   ['192.0.2.10/255.0.255.0', 'no holes'],
+  ['192.0.2.0 0.0.0.255', 'wildcard mask. Enter /24'],
+  ['192.0.2.1 - 192.0.2.254', 'Write a range as'],
+  ['192.0.2.*', 'Write a range as'],
   ['192.0.2.10/33', 'from 0 to 32'],
   ['2001:db8::/129', 'from 0 to 128'],
   ['192.0.2.10', 'Add the prefix'],

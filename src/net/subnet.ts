@@ -3,12 +3,20 @@ import type { IpFamily } from '../ports/network';
 import {
   ADDRESS_BITS,
   convertIntegerToIp,
+  convertIpToBytes,
   convertIpToInteger,
   getIpFamily,
   parseIp,
   stripZone,
 } from './address';
-import { acceptValue, normalizeTypedText, parseInteger, rejectValue, type Parsed } from './parsed';
+import {
+  acceptValue,
+  normalizeTypedText,
+  parseInteger,
+  rejectValue,
+  removeQuotes,
+  type Parsed,
+} from './parsed';
 
 /** An address and its prefix length. The address may have host bits set. */
 export interface Subnet {
@@ -25,14 +33,21 @@ function parsePrefixLength(text: string, family: IpFamily): Parsed<number> {
     return rejectValue('A mask has four numbers from 0 to 255, like 255.255.255.0.');
   }
   const prefixLength = ipaddr.IPv4.parse(mask.value).prefixLengthFromSubnetMask();
-  return prefixLength === null
+  if (prefixLength !== null) return acceptValue(prefixLength);
+  const invertedMask = new ipaddr.IPv4(convertIpToBytes(mask.value).map((octet) => 255 - octet));
+  const wildcardPrefixLength = invertedMask.prefixLengthFromSubnetMask();
+  return wildcardPrefixLength === null
     ? rejectValue(`${text} is not a valid mask: its 1 bits must all come first, with no holes.`)
-    : acceptValue(prefixLength);
+    : rejectValue(`${text} is a wildcard mask. Enter /${wildcardPrefixLength} instead.`);
 }
 
 /** Parses "192.0.2.10/24", "192.0.2.10/255.255.255.0", "192.0.2.10 255.255.255.0" or an IPv6 prefix. */
 export function parseSubnet(text: string | undefined): Parsed<Subnet> {
-  const [ipText = '', prefixText, ...extraParts] = normalizeTypedText(text).split(/[\s/]+/);
+  const subnetText = normalizeTypedText(removeQuotes(text));
+  if (/^(\d+\.){3}(\d+ ?-|[*x]$)/i.test(subnetText)) {
+    return rejectValue('Write a range as an address and its prefix, like 192.168.1.0/24.');
+  }
+  const [ipText = '', prefixText, ...extraParts] = subnetText.split(/[\s/\\]+/);
   if (ipText === '' || extraParts.length > 0) {
     return rejectValue('Enter one address and its prefix, like 192.168.1.0/24.');
   }

@@ -34,8 +34,8 @@ const typedText = fc.oneof(
   fc.webUrl(),
 );
 
-test('any text gives a value or a message', () => {
-  fc.assert(
+test('any text gives a value or a message', async () => {
+  await fc.assert(
     fc.property(typedText, (text) => {
       for (const parsed of [parseHost(text), parseSubnet(text), parseMac(text)]) {
         expect(parsed.ok || parsed.message.length > 0).toBe(true);
@@ -44,8 +44,8 @@ test('any text gives a value or a message', () => {
   );
 });
 
-test('a parsed host parses to itself', () => {
-  fc.assert(
+test('a parsed host parses to itself', async () => {
+  await fc.assert(
     fc.property(typedText, (text) => {
       const parsed = parseHost(text);
       if (parsed.ok)
@@ -54,8 +54,8 @@ test('a parsed host parses to itself', () => {
   );
 });
 
-test('an address survives the conversion to an integer', () => {
-  fc.assert(
+test('an address survives the conversion to an integer', async () => {
+  await fc.assert(
     fc.property(fc.oneof(fc.ipV4(), fc.ipV6()), (ip) => {
       expect(parseIp(ip)).toEqual({
         ok: true,

@@ -6,7 +6,8 @@ import { mergeRanges, type PortRange } from './port-ranges';
 const MAX_QUOTED_LENGTH = 24;
 
 function parseRange(token: string): Parsed<PortRange> {
-  const match = /^(\d+)(?:-(\d+))?$/.exec(token);
+  if (/\/udp$/i.test(token)) return rejectValue('Only TCP ports can be scanned, not UDP ones.');
+  const match = /^(\d+)(?:-(\d+))?(?:\/tcp)?$/i.exec(token);
   if (!match) {
     return rejectValue(
       `“${sanitizeLine(token, MAX_QUOTED_LENGTH)}” is not a port or a range. Write them like 22, 80, 8000-8010.`,
@@ -23,7 +24,12 @@ function parseRange(token: string): Parsed<PortRange> {
 
 /** Parses ports and ranges separated by commas, semicolons or spaces into merged ranges. */
 export function parsePortList(text: string | undefined): Parsed<PortRange[]> {
-  const tokens = normalizeTypedText(text)
+  const listText = normalizeTypedText(text);
+  // "8,080" would otherwise be ports 8 and 80.
+  if (/\d,0\d\d(?!\d)/.test(listText)) {
+    return rejectValue('Commas go between ports, not inside one. Write 8080, not 8,080.');
+  }
+  const tokens = listText
     .replace(/\s+/g, ' ')
     .replace(/ ?- ?/g, '-')
     .split(/[ ,;]/)

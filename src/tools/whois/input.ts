@@ -1,10 +1,4 @@
-import {
-  convertBytesToIp,
-  convertIpToBytes,
-  getIpRange,
-  stripZone,
-  type IpRange,
-} from '../../net/address';
+import { getIpRange, stripZone, type IpRange } from '../../net/address';
 import { describeHostUse, formatHostBothWays, parseHost } from '../../net/host';
 import { acceptValue, rejectValue, type Parsed } from '../../net/parsed';
 import type { FormValues, ParsedInput } from '../../runs/tool';
@@ -30,10 +24,7 @@ const UNREGISTERED_RANGES: Partial<Record<IpRange, string>> = {
 const LOCAL_NAME = /(^|\.)(local|localhost|localdomain|lan|home|internal|home\.arpa)$/;
 
 function parseAddressQuery(ip: string): Parsed<string> {
-  const address =
-    getIpRange(ip) === 'ipv4Mapped'
-      ? convertBytesToIp(convertIpToBytes(ip).slice(-4))
-      : stripZone(ip);
+  const address = stripZone(ip);
   const description = UNREGISTERED_RANGES[getIpRange(address)];
   return description === undefined
     ? acceptValue(address)

@@ -30,7 +30,8 @@ function getMatchLength(entry: string, subject: Subject): number | null {
 
 /** Resolves `path` under `baseUrl`, whether or not that ends with a slash. */
 export function joinUrl(baseUrl: string, path: string): URL {
-  return new URL(path, baseUrl.endsWith('/') ? baseUrl : `${baseUrl}/`);
+  const { href } = new URL(baseUrl);
+  return new URL(path, href.endsWith('/') ? href : `${href}/`);
 }
 
 /** Returns the query URL at the service with the longest matching entry, preferring https. */

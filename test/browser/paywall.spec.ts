@@ -21,7 +21,10 @@ test('acceptance 11: buying monthly lifts the limits, and Restore brings it back
   app,
   page,
 }) => {
-  await app.launch(TRACE_LAUNCH);
+  await app.launch({ canned: TRACE_LAUNCH.canned, isOnboarded: false });
+  await app.completeOnboarding();
+  await app.press(/^Traceroute,/);
+  await page.getByRole('textbox').first().fill('192.168.1.1');
   await runTrace(app);
   await app.pressRun();
   await page.getByRole('radio', { name: /^Monthly/ }).click();
@@ -49,7 +52,7 @@ test('a stored result opens after the free run is used, and is not counted', asy
   await expect(app.getButton(/^Traceroute, .*Used today$/)).toBeVisible();
 
   await app.openTab('History');
-  await app.press(/^192\.168\.1\.1 Traceroute/);
+  await app.press(/^192\.168\.1\.1 Traceroute ·/);
 
   await app.waitForStatus('Finished');
   expect(await app.executeSql('SELECT runs FROM daily_usage')).toEqual([[1]]);

@@ -91,7 +91,7 @@ export class BillingService {
   }
 }
 
-/** Loads the library of a configured store only: together they take about 30 MB. */
+/** Imports only a configured store's library, which shortens the start of a development server. */
 export async function createBillingService(
   context: ServerContext,
   network: StoreNetwork,

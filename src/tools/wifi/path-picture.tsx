@@ -16,6 +16,8 @@ import { getPartLabel, STATUS_RATINGS } from './wording';
 
 const NODE_SIZE = 40;
 const LINE_WIDTH = 3;
+/** The window width, at a text scale of 1, below which the four labels do not fit in a row. */
+const MIN_HORIZONTAL_WIDTH = 300;
 
 /** Each node with the link that leads to it. */
 const NODES: { label: string; icon: IconSource; link: Link | null }[] = [
@@ -43,7 +45,7 @@ function getTone(status: PartStatus | undefined): Tone {
   return status === undefined ? 'neutral' : STATUS_RATINGS[status].tone;
 }
 
-function StatusBadge({ status }: { status: PartStatus }): ReactElement {
+export function StatusBadge({ status }: { status: PartStatus }): ReactElement {
   return <Badge {...STATUS_RATINGS[status]} icon={STATUS_ICONS[status]} />;
 }
 
@@ -121,7 +123,8 @@ function describePicture(result: WifiResult): string {
 
 /** Phone, router, provider and internet, with the state of each link between them. */
 export function PathPicture({ result }: { result: WifiResult }): ReactElement {
-  const { hasLargeText } = useWindowLayout();
+  const { hasLargeText, width, fontScale } = useWindowLayout();
+  const isVertical = hasLargeText || width / fontScale < MIN_HORIZONTAL_WIDTH;
   const statuses = result.verdict?.statuses;
   return (
     <Card>

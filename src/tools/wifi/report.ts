@@ -55,8 +55,8 @@ export function formatWifiText(result: WifiResult): string {
     verdict && listStatusLines(verdict, result).join('\n'),
     listEvidenceRows(result).map(formatEvidenceRow).join('\n'),
     formatFields([
-      ['Download', downloadMbps === null ? null : formatMbps(downloadMbps)],
-      ['Upload', uploadMbps === null ? null : formatMbps(uploadMbps)],
+      ['Rough download', downloadMbps === null ? null : formatMbps(downloadMbps)],
+      ['Rough upload', uploadMbps === null ? null : formatMbps(uploadMbps)],
     ]),
     listNotes(verdict, result).join('\n'),
   ];

@@ -10,10 +10,10 @@ export const FINDING_KINDS = [
   'portal',
   'router-down',
   'no-internet',
-  'wifi-loss',
-  'provider-loss',
   'dns-dead',
   'undecided-outage',
+  'wifi-loss',
+  'provider-loss',
   'wifi-delay',
   'provider-delay',
   'dns-slow',
@@ -142,4 +142,8 @@ export function hasAnswers(counts: LossCounts | null): boolean {
 /** Whether `internet` is the backend, and answered. */
 export function isBackendMeasured({ internet, backendIp }: Evidence): boolean {
   return internet?.ip === backendIp && hasAnswers(internet);
+}
+
+export function isUndecided({ kind }: Finding): boolean {
+  return kind.startsWith('undecided');
 }

@@ -4,34 +4,33 @@ import { BackendError } from '../../net/backend/backend-error';
 import type { HttpUrl } from '../../net/http/url';
 import { findGateway, findLanLink, findVpnLink, isUsingCellular } from '../../net/links';
 import { TaskGroup } from '../../net/task-group';
-import { measureThroughput } from '../../net/throughput/throughput';
 import type { Direction } from '../../net/throughput/transfers';
 import type { NetworkState } from '../../ports/network';
 import { RunFailure } from '../../runs/run-failure';
 import type { RunContext } from '../../runs/tool';
-import { getMaxPayloadBytes } from '../speed/data-limit';
 import { findRemoteBackendUrl, locateBackend, recheckBackend } from './measure/backend';
 import { measureDns } from './measure/dns';
+import { applyLoad } from './measure/load';
 import { tracePath, type Path } from './measure/path';
 import { PathMonitor } from './measure/path-monitor';
 import {
   createWifiResult,
   hasAnswers,
+  isBackendMeasured,
   reduceWifiEvent,
   type WifiEvent,
   type WifiResult,
 } from './result';
 import { decideVerdict } from './verdict/decide-verdict';
-import { countPathLoss, findLoss, listLossSpans } from './verdict/loss';
+import { canMoreSamplesLocateLoss, countPathLoss, listLossSpans } from './verdict/loss';
 
-/** Long enough for a satellite's round trip, and for the first pings to time out. */
-const REVIEW_DELAY_MS = 2200;
+/** Long enough for a series' first probes to be answered or to time out. */
+const PING_REVIEW_DELAY_MS = 2200;
+const HANDSHAKE_REVIEW_DELAY_MS = 1200;
 /** 200 pings to each point. */
 const IDLE_DURATION_MS = 5000;
 /** This many lost probes call for more samples. */
 const SUSPICIOUS_LOST_COUNT = 2;
-/** Fills a queue of several hundred milliseconds, in each direction. */
-const LOAD_DURATION_MS = 3000;
 /** The latest start of the load that still ends the check within 20 s. */
 const LOAD_DEADLINE_MS = 11_500;
 /** When sampling ends if the time for the load is spent on locating loss instead. */
@@ -107,16 +106,18 @@ class WifiCheck {
   private async runPhases(): Promise<void> {
     const { context, backendUrl, tasks } = this;
     this.updateResult({ isWired: findLanLink(context.network)?.transport === 'ethernet' });
-    const backendName = backendUrl && !isIp(backendUrl.host) ? backendUrl.host : null;
-    const dnsTask = tasks.startTask(async () =>
-      this.updateResult({ dns: await measureDns(backendName, context) }),
-    );
     this.updateResult(
       backendUrl ? await locateBackend(backendUrl, context) : { backend: 'not-configured' },
     );
     const recheckTask = tasks.startTask(() => this.recheckUnreachableBackend());
+    const path = await this.findPath();
 
-    await this.sampleIdlePath(await this.findPath());
+    // Timed only now, because the first packets also wait for the radio to wake and for ARP.
+    const backendName = backendUrl && !isIp(backendUrl.host) ? backendUrl.host : null;
+    const dnsTask = tasks.startTask(async () =>
+      this.updateResult({ dns: await measureDns(backendName, context) }),
+    );
+    await this.sampleIdlePath(path);
     // The load would slow down whatever is still being timed.
     await Promise.all([dnsTask, recheckTask]);
     const hasTimeForLoad = await this.sampleSuspectedLoss();
@@ -150,37 +151,40 @@ class WifiCheck {
 
   private async sampleIdlePath(path: Path | null): Promise<void> {
     const { monitor, context } = this;
+    const idleEndMs = this.getElapsedMs() + IDLE_DURATION_MS;
     const { backendIp } = this.updateResult({ phase: 'idle' });
     const providerHop = path?.outsideHops[0];
     monitor.startPings('router', this.routerIp, path?.routerRttMs);
     if (providerHop) monitor.startPings('provider', providerHop.ip, providerHop.rttMs);
-    if (backendIp === null) this.replaceBackendPings(path);
+    if (backendIp === null) this.pingFurthestHop(path);
     else monitor.startPings('internet', backendIp);
 
-    await sleep(REVIEW_DELAY_MS, context.signal);
-    const { internet } = this.updateResult();
-    if (backendIp !== null && !hasAnswers(internet)) this.replaceBackendPings(path);
+    await sleep(PING_REVIEW_DELAY_MS, context.signal);
     this.confirmRouterLoss();
-    await sleep(IDLE_DURATION_MS - REVIEW_DELAY_MS, context.signal);
+    await this.replaceUnansweredBackendPings(path);
+    await this.sleepUntil(idleEndMs);
   }
 
-  /** Samples a backend that ignores ping over TCP, and an absent one's nearest router instead. */
-  private replaceBackendPings(path: Path | null): void {
-    const { backend, backendIp } = this.result;
-    const furthestHop = path?.outsideHops.slice(1).at(-1);
-    if (backend === 'reachable' && backendIp !== null && this.backendUrl !== null) {
-      this.monitor.startHandshakes('internet', backendIp, this.backendUrl.port);
-    } else if (furthestHop) {
-      this.monitor.startPings('internet', furthestHop.ip, furthestHop.rttMs);
-    }
+  private pingFurthestHop(path: Path | null): void {
+    const hop = path?.outsideHops.slice(1).at(-1);
+    if (hop) this.monitor.startPings('internet', hop.ip, hop.rttMs);
+  }
+
+  /** Tries TCP on a backend that ignores ping, and then settles for the router nearest to it. */
+  private async replaceUnansweredBackendPings(path: Path | null): Promise<void> {
+    const { internet, backendIp } = this.updateResult();
+    if (this.backendUrl === null || backendIp === null || hasAnswers(internet)) return;
+    this.monitor.startHandshakes('internet', backendIp, this.backendUrl.port);
+    await sleep(HANDSHAKE_REVIEW_DELAY_MS, this.context.signal);
+    if (!hasAnswers(this.updateResult().internet)) this.pingFurthestHop(path);
   }
 
   /** Adds TCP handshakes if the router's unanswered pings may be its own doing. */
   private confirmRouterLoss(): void {
-    if (this.result.router?.lostCount === 0) return;
-    const spans = listLossSpans(this.result);
-    const isSharedByPath = spans.length > 1 && spans[0]?.pointName === 'router';
-    if (isSharedByPath) return;
+    const result = this.updateResult();
+    if (result.router?.lostCount === 0) return;
+    const isRouterLossCounted = listLossSpans(result)[0]?.pointName === 'router';
+    if (isRouterLossCounted && isBackendMeasured(result)) return;
     this.monitor.startHandshakes('routerHandshakes', this.routerIp, ROUTER_HANDSHAKE_PORT);
   }
 
@@ -188,12 +192,7 @@ class WifiCheck {
   private async sampleSuspectedLoss(): Promise<boolean> {
     if (countPathLoss(this.updateResult()).lostCount < SUSPICIOUS_LOST_COUNT) return true;
     await this.sleepUntil(LOAD_DEADLINE_MS);
-    const result = this.updateResult();
-    const loss = findLoss(result);
-    const suspectSpans = listLossSpans(result).filter(({ links }) =>
-      links.some((link) => loss?.parts.includes(link)),
-    );
-    if (suspectSpans.length <= 1) return true;
+    if (!canMoreSamplesLocateLoss(this.updateResult())) return true;
     await this.sleepUntil(SAMPLING_DEADLINE_MS);
     return false;
   }
@@ -204,8 +203,8 @@ class WifiCheck {
     if (backend !== 'reachable' || backendIp === null) return 'no-backend';
     if (!(await this.context.claimPremiumStep('speed'))) return 'used-up';
     try {
-      await this.applyLoad(backendIp, 'download');
-      await this.applyLoad(backendIp, 'upload');
+      await this.sampleDirection(backendIp, 'download');
+      await this.sampleDirection(backendIp, 'upload');
       return null;
     } catch (error) {
       if (error instanceof BackendError) return 'failed';
@@ -213,19 +212,10 @@ class WifiCheck {
     }
   }
 
-  private async applyLoad(ip: string, direction: Direction): Promise<void> {
-    const { probes, apiUrl, signal, network } = this.context;
+  private async sampleDirection(ip: string, direction: Direction): Promise<void> {
     this.updateResult({ phase: direction });
     this.monitor.listSeries().forEach((series) => series.startLoadPhase());
-    const { mbps } = await measureThroughput(
-      { probes, apiUrl, signal, ip },
-      {
-        direction,
-        minDurationMs: LOAD_DURATION_MS,
-        maxDurationMs: LOAD_DURATION_MS,
-        maxBytes: Math.floor(getMaxPayloadBytes(network) / 2),
-      },
-    );
+    const mbps = await applyLoad(ip, direction, this.context);
     this.monitor.listSeries().forEach((series) => series.endLoadPhase(direction));
     this.updateResult(direction === 'download' ? { downloadMbps: mbps } : { uploadMbps: mbps });
   }

@@ -65,8 +65,8 @@ export function WifiView({ result }: ResultViewProps<WifiResult>): ReactElement 
       {downloadMbps !== null && (
         <StatGrid
           stats={[
-            { label: 'Download', value: formatMeasurement(downloadMbps), unit: 'Mbps' },
-            { label: 'Upload', value: formatMeasurement(uploadMbps), unit: 'Mbps' },
+            { label: 'Rough download', value: formatMeasurement(downloadMbps), unit: 'Mbps' },
+            { label: 'Rough upload', value: formatMeasurement(uploadMbps), unit: 'Mbps' },
           ]}
         />
       )}

@@ -151,10 +151,13 @@ export function describeFinding(finding: Finding, evidence: Evidence): Answer {
   }
 }
 
-function describeHealthyRun({ isWired, loadSkipReason }: Evidence, verdict: Verdict): Answer {
+function describeHealthyRun(
+  { isWired, downloadMbps, uploadMbps }: Evidence,
+  verdict: Verdict,
+): Answer {
   const uncheckedParts = [
     ...(verdict.statuses.provider === 'unchecked' ? ['your provider'] : []),
-    ...(loadSkipReason === null ? [] : ['speed']),
+    ...(uploadMbps === null ? [downloadMbps === null ? 'speed' : 'upload speed'] : []),
   ];
   const advice = isWired
     ? 'Check again at a time when it feels slow.'
@@ -183,7 +186,8 @@ const LOAD_SKIP_NOTES: Record<NonNullable<Evidence['loadSkipReason']>, string> =
     'Today’s free Speed test run was used up, so the connection was not tested while busy.',
   'no-backend': 'No test server was available, so the connection was not tested while busy.',
   loss: 'Locating the missing replies took the whole check, so the connection was not tested while busy.',
-  failed: 'The test server stopped answering, so the test of a busy connection is incomplete.',
+  failed:
+    'The test server refused or dropped the transfer, so the test of a busy connection is incomplete.',
 };
 
 /** The findings after the first, and what the check left out. */

@@ -1,4 +1,4 @@
-import { TaskGroup } from '../../../net/task-group';
+import type { TaskGroup } from '../../../net/task-group';
 import { hasProbeErrorCode } from '../../../ports/probe-error';
 import { runPing } from '../../ping/run';
 import type { Evidence, PointName } from '../result';

@@ -2,6 +2,7 @@ import {
   FINDING_KINDS,
   hasAnswers,
   isBackendMeasured,
+  isUndecided,
   type Evidence,
   type Finding,
   type Part,
@@ -14,8 +15,10 @@ import { findLoss } from './loss';
 import { getLossRatio } from './loss-statistics';
 import { findOutage } from './outage';
 
-/** On top of the path's round trip. A resolver needs 20 to 120 ms for a name that it lacks. */
+/** A resolver needs 20 to 120 ms for a name that it lacks. */
 const SLOW_DNS_MS = 180;
+/** A lookup may cross the path twice, as when it first opens a connection. */
+const DNS_ROUND_TRIP_COUNT = 2;
 
 const OUTAGE_KINDS: Finding['kind'][] = ['router-down', 'no-internet', 'dns-dead'];
 
@@ -24,9 +27,10 @@ function findSlowDns(evidence: Evidence, hasPathLoss: boolean): Finding | null {
   const { dns, router, provider, internet } = evidence;
   const lookupMs = hasPathLoss ? dns?.minMs : dns?.medianMs;
   if (dns === null || lookupMs === null || lookupMs === undefined) return null;
-  const pathMs = internet?.idleMs ?? provider?.idleMs ?? router?.idleMs ?? 0;
+  const pathMs = provider?.idleMs ?? internet?.idleMs ?? router?.idleMs ?? 0;
   const isMostlyFailing = !hasPathLoss && getLossRatio(dns) > 0.5;
-  if (lookupMs - pathMs < SLOW_DNS_MS && !isMostlyFailing) return null;
+  if (lookupMs < SLOW_DNS_MS + DNS_ROUND_TRIP_COUNT * pathMs && !isMostlyFailing) return null;
+  if (hasPathLoss) return { kind: 'undecided-delay', parts: ['dns'] };
   return hasRoundTrip(provider) || hasRoundTrip(internet)
     ? { kind: 'dns-slow', parts: ['dns'] }
     : { kind: 'undecided-delay', parts: ['provider', 'dns'] };
@@ -40,7 +44,7 @@ function listFindings(evidence: Evidence): Finding[] {
   // Loss and delay slow TCP down wherever the bottleneck is.
   const lowSpeed = loss === null && delays.length === 0 ? findLowSpeed(evidence) : null;
   return [
-    findOutage(evidence),
+    findOutage(evidence, loss),
     loss,
     ...delays,
     findWifiSpikes(evidence),
@@ -65,11 +69,11 @@ function isPartMeasured(evidence: Evidence, part: Part): boolean {
 }
 
 function getPartStatus(evidence: Evidence, findings: Finding[], part: Part): PartStatus {
-  const kinds = findings.filter(({ parts }) => parts.includes(part)).map(({ kind }) => kind);
-  if (kinds.length === 0) return isPartMeasured(evidence, part) ? 'good' : 'unchecked';
-  if (kinds.includes('portal')) return 'blocked';
-  if (kinds.some((kind) => OUTAGE_KINDS.includes(kind))) return 'down';
-  return kinds.every((kind) => kind.startsWith('undecided')) ? 'suspect' : 'weak';
+  const ownFindings = findings.filter(({ parts }) => parts.includes(part));
+  if (ownFindings.length === 0) return isPartMeasured(evidence, part) ? 'good' : 'unchecked';
+  if (ownFindings.some(({ kind }) => kind === 'portal')) return 'blocked';
+  if (ownFindings.some(({ kind }) => OUTAGE_KINDS.includes(kind))) return 'down';
+  return ownFindings.every(isUndecided) ? 'suspect' : 'weak';
 }
 
 export function decideVerdict(evidence: Evidence): Verdict {

@@ -1,4 +1,5 @@
 import type { Direction } from '../../../net/throughput/transfers';
+import { BUFFERBLOAT_THRESHOLD_MS } from '../../speed/ratings';
 import { isBackendMeasured, type Evidence, type Finding, type Link, type Point } from '../result';
 import { createLinkFinding, listSpans, type Span } from './spans';
 
@@ -13,10 +14,8 @@ const POOR_DELAY_MS: Record<Link, number> = {
 };
 /** One round trip in ten above this is more than the radio's own channel scans cause. */
 const POOR_WIFI_P90_MS = 120;
-/** An increase under load that people notice in a call or a game. */
-const BUFFERBLOAT_THRESHOLD_MS = 100;
-/** Too little for two HD streams. */
-const LOW_DOWNLOAD_MBPS = 10;
+/** One HD stream leaves little of this. A 10 Mbit/s plan that delivers stays above it. */
+const LOW_DOWNLOAD_MBPS = 7;
 /** A queue forms only at the bottleneck. A smaller increase than this is noise. */
 const MIN_BOTTLENECK_QUEUE_MS = 10;
 

@@ -14,15 +14,18 @@ import { createLinkFinding, listSpans, type Span } from './spans';
 const MIN_LOSS_RATIO = 0.01;
 /** Fewer lost probes are chance, whatever their ratio. */
 const MIN_LOST_COUNT = 3;
-const MAX_P_VALUE = 0.005;
-/** Stricter, for moving the blame away from a nearer link that loses traffic too. */
-const MAX_OVERRIDING_P_VALUE = 0.00001;
+/** The p-value from which two points differ in loss. */
+const SIGNIFICANT_P_VALUE = 0.002;
+/** Needed to end sampling early, and to tell apart two points that both lose probes. */
+const CONCLUSIVE_P_VALUE = 0.00005;
+/** Enough to doubt that a nearer link is the main cause. */
+const SUGGESTIVE_P_VALUE = 0.01;
 /** Routers that lose more than this may just have similar ping limits. */
 const MAX_ROUTER_ONLY_LOSS_RATIO = 0.4;
 
 type LossSpan = Span<LossCounts>;
 
-export function isLossy(counts: LossCounts): boolean {
+function isLossy(counts: LossCounts): boolean {
   return counts.lostCount >= MIN_LOST_COUNT && getLossRatio(counts) >= MIN_LOSS_RATIO;
 }
 
@@ -37,9 +40,12 @@ export function isRateLimited(evidence: Evidence, pointName: PointName): boolean
   const furtherNames = POINT_NAMES.slice(POINT_NAMES.indexOf(pointName) + 1);
   const baselines: (LossCounts | null)[] = furtherNames.map((name) => evidence[name]);
   if (pointName === 'router') baselines.push(evidence.routerHandshakes);
-  return baselines.some(
-    (baseline) => baseline !== null && calculateLossPValue(point, baseline) < MAX_P_VALUE,
-  );
+  return baselines
+    .filter((baseline) => baseline !== null)
+    .some((baseline) => {
+      const maxPValue = isLossy(baseline) ? CONCLUSIVE_P_VALUE : SIGNIFICANT_P_VALUE;
+      return calculateLossPValue(point, baseline) < maxPValue;
+    });
 }
 
 /** The points whose lost probes can stand for lost traffic. */
@@ -58,41 +64,67 @@ export function countPathLoss(evidence: Evidence): LossCounts {
   return sumSpans(listLossSpans(evidence));
 }
 
-/** The index of the span at which loss most clearly steps up, or null if it does at none. */
-function findStepIndex(spans: LossSpan[]): number | null {
-  const steps = spans.flatMap((span, index) => {
-    if (index === 0) return [];
-    const near = sumSpans(spans.slice(0, index));
-    const far = sumSpans(spans.slice(index));
-    const pValue = calculateLossPValue(far, near);
-    const maxPValue = isLossy(near) ? MAX_OVERRIDING_P_VALUE : MAX_P_VALUE;
-    const isStep = isLossy(far) && span.value.lostCount >= MIN_LOST_COUNT && pValue < maxPValue;
-    return isStep ? [{ index, pValue }] : [];
-  });
-  return steps.sort((left, right) => left.pValue - right.pValue)[0]?.index ?? null;
+/** The indexes of the first and the last span at which the loss may start. */
+interface OnsetRange {
+  firstIndex: number;
+  lastIndex: number;
 }
 
-/** A router can drop its own replies, so its loss counts only if further points share it. */
+/** Finds the span at which loss most clearly steps up. */
+function findLossStep(spans: LossSpan[], maxPValue: number): OnsetRange | null {
+  const steps = spans.flatMap((span, index) => {
+    const near = sumSpans(spans.slice(0, index));
+    const far = sumSpans(spans.slice(index));
+    if (index === 0 || !isLossy(span.value) || !isLossy(far)) return [];
+    return [{ index, isNearLossy: isLossy(near), pValue: calculateLossPValue(far, near) }];
+  });
+  const [step] = steps.sort((left, right) => left.pValue - right.pValue);
+  if (step === undefined || step.pValue >= SUGGESTIVE_P_VALUE) return null;
+  const isDecided = step.pValue < (step.isNearLossy ? CONCLUSIVE_P_VALUE : maxPValue);
+  return { firstIndex: isDecided ? step.index : 0, lastIndex: step.index };
+}
+
+/** Without a step, the points before the first lossy one may have escaped the loss by chance. */
+function findFirstLoss(spans: LossSpan[]): OnsetRange | null {
+  const lastIndex = spans.findIndex(
+    (span, index) => isLossy(span.value) && isLossy(sumSpans(spans.slice(index))),
+  );
+  return lastIndex === -1 ? null : { firstIndex: 0, lastIndex };
+}
+
+function isRouterLossSharedByTcp(evidence: Evidence): boolean {
+  const { routerHandshakes } = evidence;
+  if (routerHandshakes === null || !hasAnswers(routerHandshakes)) return false;
+  return isLossy(routerHandshakes) && !isRateLimited(evidence, 'router');
+}
+
+/** A router can drop its own ping replies, so its loss counts only if other probes share it. */
 function isLossConfirmed(evidence: Evidence, lossySpans: LossSpan[]): boolean {
   if (lossySpans.some((span) => span.value.lostCount === 0)) return false;
   if (isBackendMeasured(evidence)) return true;
+  if (lossySpans[0]?.pointName === 'router' && isRouterLossSharedByTcp(evidence)) return true;
   return lossySpans.length > 1 && getLossRatio(sumSpans(lossySpans)) <= MAX_ROUTER_ONLY_LOSS_RATIO;
 }
 
-export function findLoss(evidence: Evidence): Finding | null {
+export function findLoss(evidence: Evidence, maxPValue = SIGNIFICANT_P_VALUE): Finding | null {
   const spans = listLossSpans(evidence);
-  const stepIndex = findStepIndex(spans);
-  const onsetIndex =
-    stepIndex ??
-    spans.findIndex((span, index) => isLossy(span.value) && isLossy(sumSpans(spans.slice(index))));
-  const onset = spans[onsetIndex];
-  if (onset === undefined) return null;
+  const onset = findLossStep(spans, maxPValue) ?? findFirstLoss(spans);
+  if (onset === null) return null;
+  const lossySpans = spans.slice(onset.lastIndex);
   // Transit routers commonly limit ping, and nothing further can confirm the furthest one's loss.
-  if (onset.pointName === 'internet' && !isBackendMeasured(evidence)) return null;
+  if (lossySpans[0]?.pointName === 'internet' && !isBackendMeasured(evidence)) return null;
 
-  // Without a significant step, the nearer points may have escaped the same loss by chance.
-  const links = spans.slice(stepIndex ?? 0, onsetIndex + 1).flatMap((span) => span.links);
-  return isLossConfirmed(evidence, spans.slice(onsetIndex))
+  const links = spans.slice(onset.firstIndex, onset.lastIndex + 1).flatMap((span) => span.links);
+  return isLossConfirmed(evidence, lossySpans)
     ? createLinkFinding('loss', links)
     : { kind: 'undecided-loss', parts: links };
+}
+
+/** Whether a measured point lies between the links that may be losing traffic. */
+export function canMoreSamplesLocateLoss(evidence: Evidence): boolean {
+  const suspects = findLoss(evidence, CONCLUSIVE_P_VALUE)?.parts ?? [];
+  const suspectSpans = listLossSpans(evidence).filter(({ links }) =>
+    links.some((link) => suspects.includes(link)),
+  );
+  return suspectSpans.length > 1;
 }

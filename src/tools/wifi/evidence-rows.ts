@@ -2,11 +2,13 @@ import { formatMs, formatPercent } from '../../text/numbers';
 import {
   hasAnswers,
   type Evidence,
+  type Link,
   type LossCounts,
   type Part,
   type Point,
   type PointName,
 } from './result';
+import { listDelayFindings, POOR_DELAY_MS } from './verdict/delay';
 import { isRateLimited } from './verdict/loss';
 import { getLossRatio } from './verdict/loss-statistics';
 
@@ -54,10 +56,14 @@ function listDnsFacts(dns: NonNullable<Evidence['dns']>): string[] {
 }
 
 export function listEvidenceRows(evidence: Evidence): EvidenceRow[] {
-  function listPointRows(part: Part, pointName: PointName, title: string): EvidenceRow[] {
+  function listPointRows(part: Link, pointName: PointName, title: string): EvidenceRow[] {
     const point = evidence[pointName];
     if (point === null) return [];
-    return [{ part, title, ip: point.ip, facts: listPointFacts(evidence, pointName, point) }];
+    const facts = listPointFacts(evidence, pointName, point);
+    if (listDelayFindings(evidence).some(({ kind }) => kind === `${part}-delay`)) {
+      facts.push(`A good link here adds under ${POOR_DELAY_MS[part]} ms`);
+    }
+    return [{ part, title, ip: point.ip, facts }];
   }
 
   const { internet, backendIp, dns } = evidence;

@@ -129,11 +129,7 @@ export function PathPicture({ result }: { result: WifiResult }): ReactElement {
   return (
     <Card>
       <Column accessible role="img" aria-label={describePicture(result)}>
-        {hasLargeText ? (
-          <VerticalPath statuses={statuses} />
-        ) : (
-          <HorizontalPath statuses={statuses} />
-        )}
+        {isVertical ? <VerticalPath statuses={statuses} /> : <HorizontalPath statuses={statuses} />}
         {statuses && (
           <>
             <Divider />

@@ -62,7 +62,7 @@ describe('the summary', () => {
     const result = createCheckResult({ provider: null, internet: { idleMs: 125 } });
 
     expect(summarizeWifiResult(result, 'success').text).toBe(
-      'Undecided: replies are slow, and it could be your provider or only the route to our test server',
+      'Undecided: replies are slow, and it could be your provider or our test server',
     );
   });
 

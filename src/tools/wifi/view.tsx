@@ -3,14 +3,14 @@ import type { ResultViewProps } from '../../runs/tool-ui';
 import { formatMeasurement } from '../../text/numbers';
 import { Card, RowCard, Section } from '../../ui/card';
 import { Disclosure } from '../../ui/disclosure';
-import { Column } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { ResultPage } from '../../ui/result-parts';
 import { StatGrid } from '../../ui/stat-grid';
 import { Text } from '../../ui/text';
 import { ValueRow } from '../../ui/values';
 import { listEvidenceRows, type EvidenceRow } from './evidence-rows';
-import { PathPicture } from './path-picture';
+import { PathPicture, StatusBadge } from './path-picture';
 import type { WifiResult } from './result';
 import { describeVerdict, listNotes } from './wording';
 
@@ -23,9 +23,16 @@ function EvidenceCard({ rows, result }: { rows: EvidenceRow[]; result: WifiResul
         const isBlamed = status === 'weak' || status === 'down';
         return (
           <ListRow key={part} title={title}>
-            <Text variant="caption" color={isBlamed ? 'bad' : 'muted'}>
-              {facts.join('\n')}
-            </Text>
+            <Column gap="xs">
+              <Text variant="caption" color="muted">
+                {facts.join('\n')}
+              </Text>
+              {isBlamed && (
+                <Row>
+                  <StatusBadge status={status} />
+                </Row>
+              )}
+            </Column>
           </ListRow>
         );
       })}

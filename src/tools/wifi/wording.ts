@@ -32,7 +32,7 @@ function describeSuspects(parts: Part[], { isWired, traceSkipReason }: Evidence)
   const names: Record<Part, string> = {
     wifi: isWired ? 'your cable' : 'your Wi-Fi',
     provider: traceSkipReason === 'vpn' ? 'your VPN, your provider' : 'your provider',
-    internet: 'only the route to our test server',
+    internet: 'our test server',
     dns: 'your DNS server',
   };
   return parts.map((part) => names[part]).join(' or ');

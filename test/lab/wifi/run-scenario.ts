@@ -12,7 +12,10 @@ export interface Scenario {
   name: string;
   /** The rate and queue of the link to the provider. */
   line?: Parameters<typeof limitRate>[2];
-  /** `absent` starts no backend process, and `not-configured` also gives the app no address. */
+  /**
+   * `absent` starts no backend process, which also saves time where a fault hides the backend.
+   * `not-configured` gives the app no address either.
+   */
   backend?: 'absent' | 'not-configured';
   faults: ((lab: Lab) => Promise<unknown>)[];
   expectedKind: Verdict['kind'];

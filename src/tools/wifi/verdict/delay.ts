@@ -4,7 +4,7 @@ import { isBackendMeasured, type Evidence, type Finding, type Link, type Point }
 import { createLinkFinding, listSpans, type Span } from './spans';
 
 /** The added idle round trip from which each link is poor. */
-const POOR_DELAY_MS: Record<Link, number> = {
+export const POOR_DELAY_MS: Record<Link, number> = {
   // Good Wi-Fi takes 2 to 10 ms.
   wifi: 25,
   // Fiber and cable take under 20 ms, and DSL with interleaving up to 45 ms.

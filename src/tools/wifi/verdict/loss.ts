@@ -76,6 +76,8 @@ function findLossStep(spans: LossSpan[], maxPValue: number): OnsetRange | null {
     const near = sumSpans(spans.slice(0, index));
     const far = sumSpans(spans.slice(index));
     if (index === 0 || !isLossy(span.value) || !isLossy(far)) return [];
+    // Unless the loss doubles here, most of it starts nearer.
+    if (getLossRatio(far) < 2 * getLossRatio(near)) return [];
     return [{ index, isNearLossy: isLossy(near), pValue: calculateLossPValue(far, near) }];
   });
   const [step] = steps.sort((left, right) => left.pValue - right.pValue);

@@ -153,7 +153,7 @@ class WifiCheck {
     const { monitor, context } = this;
     const idleEndMs = this.getElapsedMs() + IDLE_DURATION_MS;
     const { backendIp } = this.updateResult({ phase: 'idle' });
-    const providerHop = path?.outsideHops[0];
+    const providerHop = path?.providerHop;
     monitor.startPings('router', this.routerIp, path?.routerRttMs);
     if (providerHop) monitor.startPings('provider', providerHop.ip, providerHop.rttMs);
     if (backendIp === null) this.pingFurthestHop(path);

@@ -106,6 +106,14 @@ describe('the Wi-Fi check', () => {
     expect(result?.provider?.ip).toBe(PROVIDER_IP);
   });
 
+  it('does not take a distant router for the provider when the nearer ones are silent', async () => {
+    const route = [{ ip: ROUTER_IP }, null, null, null, { ip: TRANSIT_IP }];
+
+    const { result } = await runCheck(createNetwork({ [BACKEND_IP]: { route } }));
+
+    expect(result?.provider).toBeNull();
+  });
+
   it('does not blame the provider for the delay of a VPN', async () => {
     const slow = { rttMs: 120 };
     const vpnLink = createLink({ interfaceName: 'tun0', transport: 'vpn', addresses: [] });

@@ -15,8 +15,11 @@ const UNASSIGNED_IP = '192.0.2.1';
 const UNASSIGNED_MAX_HOPS = 6;
 /** A hop here is a second router in the home. Providers number theirs from other private ranges. */
 const HOME_SUBNET: Subnet = { ip: '192.168.0.0', prefixLength: 16 };
+/** Beyond this, the first router that answers may already be in another country. */
+const MAX_PROVIDER_TTL = 4;
 
-export interface PathHop {
+interface PathHop {
+  ttl: number;
   ip: string;
   rttMs: number | null;
 }
@@ -25,6 +28,7 @@ export interface Path {
   routerRttMs: number | null;
   /** The routers outside the home that answered, nearest first. */
   outsideHops: PathHop[];
+  providerHop: PathHop | undefined;
 }
 
 async function collectTrace(params: TraceParams, context: StepContext): Promise<TraceResult> {
@@ -53,12 +57,13 @@ export async function tracePath(backendIp: string | null, context: StepContext):
   const [firstHop, ...laterHops] = trace.hops;
   const seenIps = new Set([trace.ip, firstHop?.responders[0]?.ip]);
   const outsideHops: PathHop[] = [];
-  for (const { responders, statistics } of laterHops) {
+  for (const { ttl, responders, statistics } of laterHops) {
     const ip = responders[0]?.ip;
     if (ip === undefined || seenIps.has(ip)) continue;
     seenIps.add(ip);
     const isInHome = isLocalHost(ip, context.network) || isInSubnet(ip, HOME_SUBNET);
-    if (!isInHome) outsideHops.push({ ip, rttMs: statistics.minMs });
+    if (!isInHome) outsideHops.push({ ttl, ip, rttMs: statistics.minMs });
   }
-  return { routerRttMs: firstHop?.statistics.minMs ?? null, outsideHops };
+  const providerHop = outsideHops.find(({ ttl }) => ttl <= MAX_PROVIDER_TTL);
+  return { routerRttMs: firstHop?.statistics.minMs ?? null, outsideHops, providerHop };
 }

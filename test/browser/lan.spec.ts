@@ -49,7 +49,7 @@ test("a device's shortcuts open Ping, Port scan and Wake-on-LAN, filled in", asy
   }
 });
 
-test('a named device keeps its name at a new address, and the move is listed', async ({
+test('a named device has its name in the copied result and at a new address', async ({
   app,
   page,
 }) => {
@@ -60,6 +60,8 @@ test('a named device keeps its name at a new address, and the move is listed', a
   await app.press('Save');
   await expect(page.getByRole('heading', { name: 'Kim’s desktop' })).toBeVisible();
   await app.press('Close');
+  await app.press('Copy result');
+  await expect.poll(async () => (await app.readOutputs())[0]?.content).toContain('Kim’s desktop');
 
   await page.evaluate(() => {
     const hosts = controls.canned!.network.hosts!;

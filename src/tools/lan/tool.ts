@@ -1,6 +1,6 @@
 import type { Tool } from '../../runs/tool';
 import { getDefaultLanValues, getLanConfirmation, parseLanInput, type LanParams } from './input';
-import { finalizeLanResult } from './known/finalize-result';
+import { addSavedNames, finalizeLanResult } from './known/finalize-result';
 import { createLanTable, formatLanText, summarizeLanResult } from './report';
 import {
   createLanResult,
@@ -30,6 +30,7 @@ export const lanTool: Tool<LanParams, LanEvent, LanResult> = {
   createResult: createLanResult,
   reduceEvents: reduceLanEvents,
   finalizeResult: finalizeLanResult,
+  refreshResult: addSavedNames,
   storage: { version: 1, schema: lanResultSchema },
   hasData: ({ devices, progress }) => devices.length > 0 || progress === 1,
   summarizeResult: summarizeLanResult,

@@ -151,11 +151,12 @@ export function createCannedPrimitives(network: CannedNetwork = {}): CannedPrimi
         schedule(request.durationMs, () => undefined);
       }),
 
-    async resolveHost(host, { family, signal } = {}) {
+    async resolveHost(host, { family, signal, onTiming } = {}) {
       beginCall('resolveHost', host, signal);
       const ips = network.names?.[host] ?? (isIp(host) ? [host] : []);
       const [firstIp, ...otherIps] = ips.filter((ip) => !family || getIpFamily(ip) === family);
       if (!firstIp) throw new ProbeError('name-not-found', `host="${host}" has no address`);
+      onTiming?.(0);
       return [firstIp, ...otherIps];
     },
 
@@ -168,6 +169,7 @@ export function createCannedPrimitives(network: CannedNetwork = {}): CannedPrimi
       await sleep(isAnswered ? elapsedMs : request.timeoutMs, request.signal).finally(
         openSockets(1),
       );
+      throwConfiguredError('querySystemDns');
       if (!isAnswered) {
         throw new ProbeError('timeout', `Query exceeded timeoutMs=${request.timeoutMs}`);
       }

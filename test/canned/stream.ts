@@ -12,6 +12,7 @@ import {
 import { requireIps } from './probes';
 
 const MAX_CHUNK_BYTES = 64 * 1024;
+const RANDOM_BLOCK = new Uint8Array(MAX_CHUNK_BYTES).map(() => Math.random() * 256);
 
 /** One direction of a connection, with an unbounded buffer. */
 class BytePipe {
@@ -103,6 +104,8 @@ export async function openCannedStream(
   const tls = request.tls ? describeHandshake(listener, request.tls.serverName, rttMs) : null;
   const inbound = new BytePipe();
   const outbound = new BytePipe();
+  let firstWriteAtMs: number | null = null;
+  let responseMs: number | null = null;
 
   function close(): void {
     signal?.removeEventListener('abort', close);
@@ -133,8 +136,14 @@ export async function openCannedStream(
     connectMs: rttMs,
     tls,
     close,
-    read: () => inbound.read(),
+    async read() {
+      const bytes = await inbound.read();
+      if (firstWriteAtMs !== null) responseMs = performance.now() - firstWriteAtMs;
+      return bytes;
+    },
+    getResponseMs: () => responseMs,
     async write(bytes) {
+      firstWriteAtMs ??= performance.now();
       inbound.throwIfFailed();
       outbound.write(bytes);
     },
@@ -153,9 +162,8 @@ export async function openCannedStream(
     async writeRandomBytes(byteCount, onProgress) {
       await sleep(rttMs, signal);
       inbound.throwIfFailed();
-      const block = new Uint8Array(MAX_CHUNK_BYTES).map(() => Math.random() * 256);
-      for (let offset = 0; offset < byteCount; offset += block.length) {
-        outbound.write(block.subarray(0, byteCount - offset));
+      for (let offset = 0; offset < byteCount; offset += RANDOM_BLOCK.length) {
+        outbound.write(RANDOM_BLOCK.subarray(0, byteCount - offset));
       }
       const progress = { byteCount, elapsedMs: rttMs };
       onProgress?.(progress);

@@ -1,6 +1,6 @@
 import { hasProbeErrorCode } from '../../ports/probe-error';
 import { collectResult } from '../../runs/collect-result';
-import { describeFailure, type FailureText } from '../../runs/run-failure';
+import { describeFailure, RunFailure, type FailureText } from '../../runs/run-failure';
 import type { RunContext, Tool } from '../../runs/tool';
 import { httpTool } from '../http/tool';
 import { tlsTool } from '../tls/tool';
@@ -16,6 +16,12 @@ export function emitFinding(context: HealthContext, finding: Finding): void {
   context.emit({ type: 'finding', finding });
 }
 
+/** A fault of the phone or its connection. A backend that has no route is a `BackendError`. */
+function isLocalFault(error: unknown): boolean {
+  const cause = error instanceof RunFailure ? error.cause : error;
+  return hasProbeErrorCode(cause, 'permission-denied', 'no-descriptors', 'no-route');
+}
+
 /** Runs another tool. Its failure is evidence about the server, not the end of the check. */
 export async function runStep<Params, Event, Result extends object>(
   tool: Tool<Params, Event, Result>,
@@ -25,8 +31,7 @@ export async function runStep<Params, Event, Result extends object>(
   let failure: FailureText | null = null;
   const run: typeof tool.run = (...args) =>
     tool.run(...args).catch((error: unknown) => {
-      if (context.signal.aborted || hasProbeErrorCode(error, 'permission-denied', 'no-descriptors'))
-        throw error;
+      if (context.signal.aborted || isLocalFault(error)) throw error;
       failure = describeFailure(error);
     });
   const result = await collectResult({ ...tool, run }, params, context);

@@ -37,7 +37,9 @@ async function checkForward(
     const isConclusive = outcome === 'answered' || outcome === 'name-not-found';
     return { forwardCheck: isConclusive ? 'no-address' : 'failed', addresses: [] };
   } catch (error) {
-    if (options.signal?.aborted || !(error instanceof ProbeError)) throw error;
+    if (options.signal?.aborted || !(error instanceof ProbeError) || error.code === 'no-route') {
+      throw error;
+    }
     return { forwardCheck: 'failed', addresses: [] };
   }
 }

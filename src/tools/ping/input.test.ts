@@ -1,7 +1,10 @@
 import { describe, expect, it } from 'vitest';
+import { WIFI_NETWORK } from '../../../test/support/network';
 import { parsePingInput } from './input';
 
 const VALUES = { target: 'example.com', intervalSeconds: '1', count: '' };
+
+const ENVIRONMENT = { network: WIFI_NETWORK };
 
 describe('parsePingInput', () => {
   it.each([
@@ -9,7 +12,7 @@ describe('parsePingInput', () => {
     ['.25', 250],
     [' 2 ', 2000],
   ])('reads the interval "%s" as %i ms', (intervalSeconds, intervalMs) => {
-    expect(parsePingInput({ ...VALUES, intervalSeconds })).toMatchObject({
+    expect(parsePingInput({ ...VALUES, intervalSeconds }, ENVIRONMENT)).toMatchObject({
       params: { intervalMs },
     });
   });
@@ -17,24 +20,26 @@ describe('parsePingInput', () => {
   it.each(['', '0', '0.05', '61', '1e1', '1,2,3', '-1'])(
     'rejects the interval "%s"',
     (intervalSeconds) => {
-      expect(parsePingInput({ ...VALUES, intervalSeconds })).toMatchObject({
+      expect(parsePingInput({ ...VALUES, intervalSeconds }, ENVIRONMENT)).toMatchObject({
         errors: { intervalSeconds: 'The interval must be from 0.1 to 60 seconds.' },
       });
     },
   );
 
   it('prefers intervalMs to the default interval', () => {
-    expect(parsePingInput({ ...VALUES, intervalMs: '20' })).toMatchObject({
+    expect(parsePingInput({ ...VALUES, intervalMs: '20' }, ENVIRONMENT)).toMatchObject({
       params: { intervalMs: 20 },
     });
   });
 
   it('reads an empty count as no limit', () => {
-    expect(parsePingInput(VALUES)).toMatchObject({ params: { count: null } });
+    expect(parsePingInput(VALUES, ENVIRONMENT)).toMatchObject({ params: { count: null } });
   });
 
   it('rejects an IP version that contradicts the address', () => {
-    expect(parsePingInput({ ...VALUES, target: '192.0.2.1', family: '6' })).toMatchObject({
+    expect(
+      parsePingInput({ ...VALUES, target: '192.0.2.1', family: '6' }, ENVIRONMENT),
+    ).toMatchObject({
       errors: { family: 'The host is an IPv4 address. Choose Automatic or IPv4.' },
     });
   });

@@ -1,4 +1,4 @@
-import { describeHostUse, parseHost } from '../../net/host';
+import { describeHostUse } from '../../net/host';
 import { parseFamilyChoice } from '../../net/icmp/family-choice';
 import {
   acceptValue,
@@ -7,8 +7,9 @@ import {
   rejectValue,
   type Parsed,
 } from '../../net/parsed';
+import { parseUnicastHost } from '../../net/unicast-host';
 import type { IpFamily } from '../../ports/network';
-import type { FormValues, ParsedInput } from '../../runs/tool';
+import type { FormEnvironment, FormValues, ParsedInput } from '../../runs/tool';
 
 /** The screen redraws ten times a second, so a shorter interval would show nothing more. */
 const MIN_INTERVAL_SECONDS = 0.1;
@@ -50,8 +51,11 @@ function parseCount(text: string | undefined): Parsed<number | null> {
   return parseInteger(text, { min: 1, max: MAX_PING_COUNT, subject: 'The count' });
 }
 
-export function parsePingInput(values: FormValues): ParsedInput<PingParams> {
-  const target = parseHost(values.target);
+export function parsePingInput(
+  values: FormValues,
+  { network }: Pick<FormEnvironment, 'network'>,
+): ParsedInput<PingParams> {
+  const target = parseUnicastHost(values.target, network);
   const family = parseFamilyChoice(values.family, target);
   const intervalMs = parseInterval(values);
   const count = parseCount(values.count);

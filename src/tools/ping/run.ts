@@ -1,3 +1,6 @@
+import { describeMissingFamily } from '../../net/icmp/family-choice';
+import { hasProbeErrorCode } from '../../ports/probe-error';
+import { RunFailure } from '../../runs/run-failure';
 import type { RunContext } from '../../runs/tool';
 import type { PingParams } from './input';
 import type { PingEvent } from './result';
@@ -9,7 +12,12 @@ export async function runPing(
   { host, family, intervalMs, count }: PingParams,
   { probes, signal, now, emit }: RunContext<PingEvent>,
 ): Promise<void> {
-  const [ip] = await probes.resolveHost(host, { family: family ?? undefined, signal });
+  const [ip] = await probes
+    .resolveHost(host, { family: family ?? undefined, signal })
+    .catch((error: unknown) => {
+      if (family === null || !hasProbeErrorCode(error, 'name-not-found')) throw error;
+      throw new RunFailure(...describeMissingFamily(family), { cause: error });
+    });
   emit({ type: 'resolved', ip });
 
   // The native core keeps the schedule and takes the times, so busy JavaScript affects neither.

@@ -36,6 +36,14 @@ describe('ping', () => {
     expect(summary).toEqual({ text: 'Replies in 20.0 ms on average, 50% lost', tone: 'bad' });
   });
 
+  it('says so when the name has no address in the chosen family', async () => {
+    const primitives = createCannedPrimitives({ names: { 'example.com': [IP] } });
+
+    const run = await startTool(pingTool, { target: 'example.com', family: '6' }, primitives);
+
+    expect((await run.waitForEnd()).failure?.message).toBe('No IPv6 address for this name');
+  });
+
   it('sends on schedule while a ping is unanswered', async () => {
     const { result } = await runPing(
       { count: '3', intervalSeconds: '0.5' },

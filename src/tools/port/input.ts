@@ -1,8 +1,9 @@
-import { describeHostUse, formatHostBothWays, formatHostPort, parseHost } from '../../net/host';
+import { describeHostUse, formatHostBothWays, formatHostPort } from '../../net/host';
 import { acceptValue, rejectValue, type Parsed } from '../../net/parsed';
 import { parsePortList } from '../../net/ports/port-list';
 import { addPorts, countPorts, formatRanges, type PortRange } from '../../net/ports/port-ranges';
-import type { FormValues, ParsedInput } from '../../runs/tool';
+import { parseUnicastHost } from '../../net/unicast-host';
+import type { FormEnvironment, FormValues, ParsedInput } from '../../runs/tool';
 import { formatCount, formatInteger } from '../../text/numbers';
 import { findPreset } from './presets';
 
@@ -30,8 +31,11 @@ function parseRanges(text: string | undefined, extraPort: number | null): Parsed
   return acceptValue(ranges);
 }
 
-export function parsePortInput(values: FormValues): ParsedInput<PortParams> {
-  const target = parseHost(values.target);
+export function parsePortInput(
+  values: FormValues,
+  { network }: Pick<FormEnvironment, 'network'>,
+): ParsedInput<PortParams> {
+  const target = parseUnicastHost(values.target, network);
   const ranges = parseRanges(values.ports, target.ok ? target.value.port : null);
   if (!target.ok || !ranges.ok) {
     return { ok: false, errors: { target: target.message, ports: ranges.message } };

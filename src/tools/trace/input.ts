@@ -1,8 +1,9 @@
-import { describeHostUse, parseHost } from '../../net/host';
+import { describeHostUse } from '../../net/host';
 import { parseFamilyChoice } from '../../net/icmp/family-choice';
 import { parseInteger } from '../../net/parsed';
+import { parseUnicastHost } from '../../net/unicast-host';
 import type { IpFamily } from '../../ports/network';
-import type { FormValues, ParsedInput } from '../../runs/tool';
+import type { FormEnvironment, FormValues, ParsedInput } from '../../runs/tool';
 
 export const DEFAULT_MAX_HOPS = 30;
 /** Most hosts reply with a TTL of 64, so a reply from further away would not arrive. */
@@ -15,8 +16,11 @@ export interface TraceParams {
   keepRunning: boolean;
 }
 
-export function parseTraceInput(values: FormValues): ParsedInput<TraceParams> {
-  const target = parseHost(values.target);
+export function parseTraceInput(
+  values: FormValues,
+  { network }: Pick<FormEnvironment, 'network'>,
+): ParsedInput<TraceParams> {
+  const target = parseUnicastHost(values.target, network);
   const family = parseFamilyChoice(values.family, target);
   const maxHops = parseInteger(values.maxHops, {
     min: 1,

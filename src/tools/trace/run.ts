@@ -1,7 +1,10 @@
 import { sleep } from '../../net/abort';
 import { lookUpHostname } from '../../net/dns/reverse';
+import { describeMissingFamily } from '../../net/icmp/family-choice';
 import { TaskGroup } from '../../net/task-group';
+import { hasProbeErrorCode } from '../../ports/probe-error';
 import type { HopReply } from '../../ports/probes';
+import { RunFailure } from '../../runs/run-failure';
 import type { RunContext } from '../../runs/tool';
 import type { TraceParams } from './input';
 import {
@@ -43,7 +46,12 @@ export async function runTrace(
   const { probes, emit } = context;
   const tasks = new TaskGroup(context.signal);
   const { signal } = tasks;
-  const [ip] = await probes.resolveHost(host, { family: family ?? undefined, signal });
+  const [ip] = await probes
+    .resolveHost(host, { family: family ?? undefined, signal })
+    .catch((error: unknown) => {
+      if (family === null || !hasProbeErrorCode(error, 'name-not-found')) throw error;
+      throw new RunFailure(...describeMissingFamily(family), { cause: error });
+    });
   emit({ type: 'resolved', ip });
 
   // Load balancers hash every probe of one flow onto the same path.

@@ -10,8 +10,15 @@ import { rateValidity, VALIDITY_STATUSES } from './validity';
 
 const MAX_LISTED_NAMES = 3;
 
-/** How OpenSSL, Android, the JDK and Apple say that no path to a trusted root exists. */
-const UNKNOWN_ISSUER_PATTERN = /unable.to.(get|verify|find)|self.signed|trust anchor|not trusted/i;
+/** How each system says that no path to a trusted root exists. */
+const UNKNOWN_ISSUER_PATTERNS = [
+  // OpenSSL and the JDK.
+  /unable.to.(get|verify|find)|self.signed/i,
+  // Android, which does not localize exception messages.
+  /Trust anchor for certification path not found/,
+  // Apple's errSecNotTrusted and errSecCreateChainFailed. The text before the status is localized.
+  /\(OSStatus -(67843|25318)\)$/,
+];
 
 const verdictEntries = { tone: v.picklist(TONES), label: v.string(), reason: v.string() };
 
@@ -89,10 +96,14 @@ function judgeDates(path: PathEntry[], { system, nowMs }: ChainEvidence): Verdic
   };
 }
 
+function isUnknownIssuerError(trustError: string | null): boolean {
+  return UNKNOWN_ISSUER_PATTERNS.some((pattern) => pattern.test(trustError ?? ''));
+}
+
 function explainDistrust(path: PathEntry[], trustError: string | null): string {
   if (!trustError) return 'This device rejected the chain.';
   const lastCertificate = path.at(-1)?.fields;
-  return lastCertificate && UNKNOWN_ISSUER_PATTERN.test(trustError)
+  return lastCertificate && isUnknownIssuerError(trustError)
     ? `The chain ends at “${getShortName(lastCertificate.issuer)}”, which is not a root that this device trusts.`
     : `This device rejected the chain. Its reason: ${sanitizeLine(trustError)}`;
 }
@@ -117,7 +128,7 @@ function judgeTrust(
     return { status: 'self-signed', tone: 'bad', label: 'Self-signed', reason };
   }
   // The system reports one reason, and wrong dates can mask an unknown issuer.
-  if (dates.tone === 'bad' && !UNKNOWN_ISSUER_PATTERN.test(system.trustError ?? '')) {
+  if (dates.tone === 'bad' && !isUnknownIssuerError(system.trustError)) {
     const reason =
       'This device rejects a chain with wrong dates without saying whether it would trust the issuer.';
     return { status: 'unknown', tone: 'neutral', label: 'Trust unknown', reason };

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import net from 'node:net';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import tls from 'node:tls';
-import type { RawStreamInfo } from '../../modules/net-probe/src/raw-module';
+import type { RawStreamChunk, RawStreamInfo } from '../../modules/net-probe/src/raw-module';
 import { ProbeError } from '../../src/ports/probe-error';
 import type { BulkProgress } from '../../src/ports/stream';
 import { convertSocketError } from './socket-error';
@@ -78,6 +78,7 @@ export class DesktopStream {
   private discardMeter: TransferMeter | null = null;
   private isEnded = false;
   private failure: ProbeError | null = null;
+  private firstWriteAtMs: number | null = null;
   private wakeReader: (() => void) | null = null;
 
   constructor(private readonly target: StreamTarget) {
@@ -127,11 +128,15 @@ export class DesktopStream {
     });
   }
 
-  async read(): Promise<Uint8Array> {
+  async read(): Promise<RawStreamChunk> {
     await this.receiveUntil(() => this.chunks.length > 0);
-    const chunk = this.chunks.shift() ?? new Uint8Array();
-    this.bufferedByteCount -= chunk.length;
-    return chunk;
+    const bytes = this.chunks.shift() ?? new Uint8Array();
+    this.bufferedByteCount -= bytes.length;
+    const { firstWriteAtMs } = this;
+    return {
+      bytes,
+      responseMs: firstWriteAtMs === null ? null : performance.now() - firstWriteAtMs,
+    };
   }
 
   async discardBytes(byteCount: number, onProgress: ProgressListener): Promise<BulkProgress> {
@@ -150,6 +155,7 @@ export class DesktopStream {
   }
 
   write(bytes: Uint8Array): Promise<void> {
+    this.firstWriteAtMs ??= performance.now();
     return new Promise((resolve, reject) => {
       this.socket.write(bytes, (error) =>
         error ? reject(convertSocketError(error, 'connection-reset')) : resolve(),

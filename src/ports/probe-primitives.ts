@@ -127,6 +127,12 @@ export interface BrowseRequest extends Cancellable {
   durationMs: number;
 }
 
+export interface ResolveOptions extends Cancellable {
+  family?: IpFamily;
+  /** Receives the native duration of a successful look-up, before the promise resolves. */
+  onTiming?: (elapsedMs: number) => void;
+}
+
 export interface SystemDnsRequest extends Cancellable {
   /** An absolute ASCII name. No search suffix is applied. */
   name: string;
@@ -157,10 +163,7 @@ export interface ProbePrimitives {
    * Runs getaddrinfo and returns at least one address, in the system's order of preference.
    * Pass IP literals through it too: it synthesizes NAT64 addresses on IPv6-only networks.
    */
-  resolveHost(
-    host: string,
-    options?: Cancellable & { family?: IpFamily },
-  ): Promise<[string, ...string[]]>;
+  resolveHost(host: string, options?: ResolveOptions): Promise<[string, ...string[]]>;
   querySystemDns(request: SystemDnsRequest): Promise<SystemDnsResponse>;
   openStream(request: StreamRequest): Promise<ByteStream>;
   interfaces(): Promise<NetworkInterface[]>;

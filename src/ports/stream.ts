@@ -48,6 +48,11 @@ export interface ByteStream {
   write(bytes: Uint8Array): Promise<void>;
   /** Resolves with up to 64 KiB, or with null at the end of the stream. */
   read(): Promise<Uint8Array | null>;
+  /**
+   * The native time from the start of the first `write` to the end of the latest `read`, or null if
+   * no read has ended since then. Start the read before the write, to exclude JavaScript's delays.
+   */
+  getResponseMs(): number | null;
   /** Reads and drops `byteCount` bytes natively. Ends early at the end of the stream. */
   discardBytes(
     byteCount: number,

@@ -61,6 +61,11 @@ export function assertEqual<Value>(actual: Value, expected: Value): void {
   assertTrue(actualJson === expectedJson, `${expectedJson}, got ${actualJson}`);
 }
 
+export function assertDuration(durationMs: number | null): void {
+  const isPlausible = durationMs !== null && durationMs >= 0 && durationMs < CHECK_TIMEOUT_MS;
+  assertTrue(isPlausible, `a duration, got ${durationMs}`);
+}
+
 export function catchRejection(promise: Promise<unknown>): Promise<unknown> {
   return promise.then(
     () => Promise.reject(new Error('Expected a rejection')),

@@ -2,6 +2,7 @@ import type { ProbePrimitives } from '../../src/ports/probe-primitives';
 import type { ByteStream, StreamRequest } from '../../src/ports/stream';
 import {
   assertAbortable,
+  assertDuration,
   assertEqual,
   assertErrorCode,
   assertTrue,
@@ -59,6 +60,7 @@ export const STREAM_CHECKS = [
       withStream(primitives, { port: greetingPort }, async (stream) => {
         assertEqual([stream.localIp, stream.tls], [LOOPBACK_IP, null]);
         assertEqual([decodeText(await stream.read()), await stream.read()], [GREETING, null]);
+        assertTrue(stream.getResponseMs() === null, 'no response time before a write');
       }),
   ),
   defineCheck(
@@ -68,6 +70,13 @@ export const STREAM_CHECKS = [
       withStream(primitives, await resolveServer(primitives, httpServer), (stream) =>
         assertHttpExchange(stream, httpServer.host),
       ),
+  ),
+  defineCheck('A stream times its response', ['httpServer'], async (primitives, { httpServer }) =>
+    withStream(primitives, await resolveServer(primitives, httpServer), async (stream) => {
+      const request = encodeText(`HEAD / HTTP/1.1\r\nHost: ${httpServer.host}\r\n\r\n`);
+      await Promise.all([stream.read(), stream.write(request)]);
+      assertDuration(stream.getResponseMs());
+    }),
   ),
   defineCheck(
     'A stream generates a request body',

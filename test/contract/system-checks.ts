@@ -2,6 +2,7 @@ import { getIpFamily } from '../../src/net/address';
 import { decodeMessage } from '../../src/net/dns/message';
 import { RECORD_TYPE_CODES } from '../../src/net/dns/record-types';
 import {
+  assertDuration,
   assertEqual,
   assertErrorCode,
   assertTrue,
@@ -66,6 +67,13 @@ export const SYSTEM_CHECKS = [
     for (const ip of [LOOPBACK_IP, '::1']) {
       assertEqual(await primitives.resolveHost(ip, { family: getIpFamily(ip) }), [ip]);
     }
+  }),
+  defineCheck('Name resolution reports its duration', [], async (primitives) => {
+    let durationMs: number | null = null;
+    await primitives.resolveHost(LOOPBACK_IP, {
+      onTiming: (elapsedMs) => (durationMs = elapsedMs),
+    });
+    assertDuration(durationMs);
   }),
   defineCheck(
     'System DNS returns records in wire format',

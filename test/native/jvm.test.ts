@@ -19,6 +19,7 @@ import { createTemporaryDirectory } from './support/commands';
 const LOOPBACK = '127.0.0.1';
 const HOST = 'www.example.com';
 const TIMEOUT_MS = 20_000;
+const BLOCKED_MS = 1000;
 
 const { root, intermediate } = createAuthority();
 const leaf = createCertificate({ sans: [HOST, 'router', LOOPBACK], issuer: intermediate });
@@ -61,6 +62,10 @@ async function connectTo(server: net.Server, serverName?: string): Promise<ByteS
   });
   onTestFinished(() => stream.close());
   return stream;
+}
+
+function blockThread(durationMs: number): void {
+  Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, durationMs);
 }
 
 async function readString(stream: ByteStream): Promise<string> {
@@ -151,6 +156,20 @@ describe('TCP stream', () => {
 
     expect(await stream.read()).toEqual(Uint8Array.of(0, 128, 255));
     expect(stream).toMatchObject({ localIp: LOOPBACK, connectMs: expect.any(Number), tls: null });
+  });
+
+  test('times a response natively, however long JavaScript is blocked', async () => {
+    const server = net.createServer((socket) =>
+      socket.on('data', () => {
+        socket.write('x');
+        blockThread(BLOCKED_MS);
+      }),
+    );
+    const stream = await connectTo(server);
+
+    await Promise.all([stream.read(), stream.write(Uint8Array.of(1))]);
+
+    expect(stream.getResponseMs()).toBeLessThan(BLOCKED_MS);
   });
 
   test('reads null at the end of the stream', async () => {

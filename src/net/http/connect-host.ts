@@ -98,9 +98,11 @@ export async function connectHost(
   const request = { port, tls, timeoutMs, signal };
   if (ip !== undefined) return { ...(await raceAddresses(primitives, [ip], request)), dnsMs: null };
 
-  const startedAtMs = performance.now();
-  const resolvedIps = await primitives.resolveHost(host, { family, signal });
-  const dnsMs = isIp(host) ? null : performance.now() - startedAtMs;
+  let dnsMs: number | null = null;
+  const onTiming = (elapsedMs: number): void => {
+    if (!isIp(host)) dnsMs = elapsedMs;
+  };
+  const resolvedIps = await primitives.resolveHost(host, { family, signal, onTiming });
   const ips = [...new Set(interleaveFamilies(resolvedIps))].slice(0, MAX_ATTEMPT_COUNT);
   return { ...(await raceAddresses(primitives, ips, request)), dnsMs };
 }

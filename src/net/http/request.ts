@@ -70,11 +70,24 @@ export function sendHttpRequest(
     const connection = await openHttpConnection(primitives, url, { ip, family, timeoutMs, signal });
     const { stream } = connection;
     const connectionTiming = getConnectionTiming(connection);
+    let firstByteMs: number | null = null;
 
-    const sentAtMs = performance.now();
-    await writeRequestHead(stream, { url, method, headers });
-    if (body?.length) await stream.write(body);
-    const received = await readResponseHead(stream);
+    async function readTimedBytes(): Promise<Uint8Array | null> {
+      const bytes = await stream.read();
+      firstByteMs ??= stream.getResponseMs();
+      return bytes;
+    }
+
+    async function writeRequest(): Promise<void> {
+      await writeRequestHead(stream, { url, method, headers });
+      if (body?.length) await stream.write(body);
+    }
+
+    // The read starts first, so that it is already pending natively when the response arrives.
+    const [received] = await Promise.all([
+      readResponseHead({ read: readTimedBytes }),
+      writeRequest(),
+    ]);
 
     const describeResponse = (): HttpResponseStart => ({
       ...received.head,
@@ -83,8 +96,8 @@ export function sendHttpRequest(
       tls: stream.tls,
       timing: {
         ...connectionTiming,
-        firstByteMs: received.firstByteAtMs - sentAtMs,
-        totalMs: connectionTiming.totalMs + performance.now() - sentAtMs,
+        firstByteMs,
+        totalMs: connectionTiming.totalMs + (stream.getResponseMs() ?? 0),
       },
     });
     request.onHead?.(describeResponse());

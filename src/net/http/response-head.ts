@@ -32,8 +32,6 @@ export interface ReceivedHead {
   head: ResponseHead;
   /** Bytes that were read past the head: the start of the body. */
   leftoverBytes: Uint8Array;
-  /** `performance.now()` when the first byte arrived. */
-  firstByteAtMs: number;
 }
 
 type ParserInfo = Parameters<OnHeadersCompleteParser>[0];
@@ -82,7 +80,6 @@ export async function readResponseHead(stream: Pick<ByteStream, 'read'>): Promis
   }
 
   let buffer = await readBuffer();
-  const firstByteAtMs = performance.now();
   let headByteCount = 0;
   while (buffer !== null) {
     const consumedCount = parser.execute(buffer);
@@ -94,7 +91,7 @@ export async function readResponseHead(stream: Pick<ByteStream, 'read'>): Promis
     if (!isValid) throw new HttpError('invalid-response', 'Response head is not valid HTTP/1.x');
     const leftoverBytes: Buffer = buffer.slice(consumedCount);
     const head = parsedHeads.pop();
-    if (head && !isInterimStatus(head.status)) return { head, leftoverBytes, firstByteAtMs };
+    if (head && !isInterimStatus(head.status)) return { head, leftoverBytes };
     buffer = leftoverBytes.length > 0 ? leftoverBytes : await readBuffer();
   }
   throw new HttpError('connection-closed', `Stream ended after ${headByteCount} bytes of the head`);

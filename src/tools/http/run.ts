@@ -1,4 +1,3 @@
-import { sleep } from '../../net/abort';
 import type { StreamPrimitives } from '../../net/http/connect-host';
 import { CertificateRejectedError } from '../../net/http/connection';
 import { sendHttpRequest, type HttpRequest, type HttpResponse } from '../../net/http/request';
@@ -6,7 +5,6 @@ import { formatHttpUrl, formatOrigin, resolveHttpUrl, type HttpUrl } from '../..
 import type { RunContext } from '../../runs/tool';
 import { sanitizeLine } from '../../text/strings';
 import { createCredentials } from './credentials';
-import { createEventBuffer } from './event-buffer';
 import { convertHopError } from './failure';
 import { describeRejection, describeResponse } from './hop';
 import type { HttpParams } from './input';
@@ -22,9 +20,6 @@ import { hideSecrets, listCookieValues } from './redaction';
 import type { HttpEvent, HttpHop } from './result';
 import { checkSecurityHeaders } from './security-headers';
 import { getRedirectLocation } from './status';
-
-/** Lets the screen draw its running state before the first phase is timed. */
-export const START_DELAY_MS = 50;
 
 type HttpContext = Pick<RunContext<HttpEvent>, 'signal' | 'now' | 'emit'> & {
   probes: StreamPrimitives;
@@ -71,7 +66,7 @@ async function requestHop(
 }
 
 /** Follows redirects one connection at a time. Cookies are never sent back. */
-async function followRedirects(params: HttpParams, context: HttpContext): Promise<void> {
+export async function inspectHttp(params: HttpParams, context: HttpContext): Promise<void> {
   const { emit } = context;
   const deadlineMs = performance.now() + RUN_TIMEOUT_MS;
   const visitedUrls = new Set<string>();
@@ -107,14 +102,4 @@ async function followRedirects(params: HttpParams, context: HttpContext): Promis
     url = nextUrl.value;
   }
   emit({ type: 'end', outcome: 'too-many-redirects' });
-}
-
-export async function inspectHttp(params: HttpParams, context: HttpContext): Promise<void> {
-  await sleep(START_DELAY_MS, context.signal);
-  const { emit, flush } = createEventBuffer(context.emit);
-  try {
-    await followRedirects(params, { ...context, emit });
-  } finally {
-    flush();
-  }
 }

@@ -22,7 +22,6 @@ import {
   MAX_REDIRECT_COUNT,
   RUN_TIMEOUT_MS,
 } from './limits';
-import { START_DELAY_MS } from './run';
 import { httpTool } from './tool';
 
 const OK_RESPONSE = formatResponse('200 OK', [], 'hello');
@@ -58,7 +57,7 @@ async function inspectSlowSite(routes: Routes, elapsedMs: number) {
   vi.useFakeTimers();
   const { primitives } = createNetwork(routes);
   const run = await startTool(httpTool, { target: 'example.com' }, primitives);
-  await vi.advanceTimersByTimeAsync(START_DELAY_MS + elapsedMs);
+  await vi.advanceTimersByTimeAsync(elapsedMs);
   const entry = await run.waitForEnd();
   expect(primitives.getOpenSocketCount()).toBe(0);
   return entry;
@@ -141,7 +140,7 @@ describe('redirects', () => {
     vi.useFakeTimers();
     const { primitives } = createNetwork({ '/': formatRedirect('/stall'), '/stall': '' });
     const run = await startTool(httpTool, { target: 'example.com' }, primitives);
-    await vi.advanceTimersByTimeAsync(2000);
+    await vi.advanceTimersByTimeAsync(50);
     run.stop();
     expect(await run.waitForEnd()).toMatchObject({
       status: 'cancelled',

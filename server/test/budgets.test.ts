@@ -50,6 +50,12 @@ describe('the speed budget', () => {
     expect(await getDownloadStatus(backend.url, 600_000)).toBe(429);
   });
 
+  it('refuses an upload once it is used up', async () => {
+    await getDownloadStatus(backend.url, BUDGET_BYTES);
+
+    expect((await uploadBytes(backend.url, 1000)).status).toBe(429);
+  });
+
   it('does not charge for a refused request', async () => {
     await getDownloadStatus(backend.url, 600_000);
     await getDownloadStatus(backend.url, 600_000);

@@ -60,8 +60,12 @@ export function registerSpeedRoutes(app: FastifyInstance, context: ServerContext
     // Without this header Node would drain the body of a refused upload, outside any budget.
     scope.addHook('onError', async (_request, reply) => void reply.header('connection', 'close'));
     scope.post(UPLOAD_PATH, async (request, reply) => {
-      await chargeBytes(request, getUploadLength(request));
-      const receivedBytes = await countStreamBytes(request.raw);
+      const declaredBytes = getUploadLength(request);
+      // The body is read during the charge, so that a slow database does not lower the rate.
+      const [receivedBytes] = await Promise.all([
+        countStreamBytes(request.raw),
+        chargeBytes(request, declaredBytes),
+      ]);
       return reply.code(204).header(RECEIVED_BYTES_HEADER, receivedBytes).send();
     });
   });

@@ -3,11 +3,11 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { shareAsync } from 'expo-sharing';
-import { AppState, Linking, Share } from 'react-native';
+import { Linking, Share } from 'react-native';
 import type { RawPhoneServicesModule } from '../../modules/phone-services/src/raw-module';
 import type { Device, HapticFeedback, SharedFile } from '../ports/device';
 import type { Permissions } from '../ports/permissions';
-import type { Unsubscribe } from '../ports/subscription';
+import { subscribeToForeground } from './phone-foreground';
 import { readSsid } from './phone-ssid';
 
 const KEEP_AWAKE_TAG = 'run';
@@ -33,19 +33,6 @@ async function shareFile({ name, mimeType, content }: SharedFile): Promise<void>
   await shareAsync(file.uri, { mimeType });
 }
 
-function subscribeToForeground(listener: (isForeground: boolean) => void): Unsubscribe {
-  let wasForeground = AppState.currentState !== 'background';
-  const subscription = AppState.addEventListener('change', (state) => {
-    // iOS is `inactive` under a system prompt or Control Centre, and its sockets keep working.
-    if (state !== 'active' && state !== 'background') return;
-    const isForeground = state === 'active';
-    if (isForeground === wasForeground) return;
-    wasForeground = isForeground;
-    listener(isForeground);
-  });
-  return () => subscription.remove();
-}
-
 export function createPhoneDevice(
   services: RawPhoneServicesModule,
   permissions: Permissions,
@@ -69,6 +56,6 @@ export function createPhoneDevice(
       const setState = isEnabled ? activateKeepAwakeAsync : deactivateKeepAwake;
       setState(KEEP_AWAKE_TAG).catch(ignoreFailure);
     },
-    subscribeToForeground,
+    subscribeToForeground: (listener) => subscribeToForeground(services, listener),
   };
 }

@@ -6,6 +6,7 @@ import type { ProbePrimitives } from '../ports/probe-primitives';
 import { openExpoSqlite } from './expo-sqlite';
 import { requireNetProbe, requirePhoneServices } from './native-modules';
 import { createPhoneDevice } from './phone-device';
+import { registerTimerTask } from './phone-foreground';
 import { createPhonePermissions } from './phone-permissions';
 import { createPhoneWidget } from './phone-widget';
 
@@ -23,6 +24,7 @@ export function createPhonePlatform(): PhonePlatform {
   const permissions = createPhonePermissions(services);
   // Every launch repeats this, so a failure does not have to stop this one.
   void services.excludeFromBackup(defaultDatabaseDirectory as string);
+  registerTimerTask();
   return {
     database: openExpoSqlite(),
     device: createPhoneDevice(services, permissions),

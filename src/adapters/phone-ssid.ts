@@ -6,7 +6,7 @@ async function readSsidFromLibrary(): Promise<string | null> {
   try {
     return (await WifiManager.getCurrentWifiSSID()) || null;
   } catch {
-    // It rejects off Wi-Fi, and is null where React Native cannot load its legacy module.
+    // It rejects off Wi-Fi, and is null where its legacy module is not linked or cannot load.
     return null;
   }
 }

@@ -95,3 +95,11 @@ describe.each([
     );
   });
 });
+
+test('Kotlin starts the headless task that the adapter registers', () => {
+  const pattern = /TIMER_TASK_KEY = ['"](\w+)/;
+  const [, registeredKey] = pattern.exec(readText('src/adapters/phone-foreground.ts'))!;
+  const [, startedKey] = pattern.exec(readSources('modules/phone-services/android/src/**/*.kt'))!;
+
+  expect(startedKey).toBe(registeredKey);
+});

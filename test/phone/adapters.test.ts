@@ -74,15 +74,20 @@ describe('readSsid', () => {
   });
 });
 
-test.each<{ states: AppStateStatus[]; expected: boolean[] }>([
-  { states: ['inactive', 'active'], expected: [] },
-  { states: ['inactive', 'background', 'inactive', 'active'], expected: [false, true] },
-])('app states $states report foreground changes $expected', ({ states, expected }) => {
+test.each<{ cause: string; events: (AppStateStatus | 'hidden')[]; expected: boolean[] }>([
+  { cause: 'an iOS prompt', events: ['inactive', 'active'], expected: [] },
+  { cause: 'an Android share sheet', events: ['background', 'active'], expected: [] },
+  { cause: 'another app', events: ['background', 'hidden', 'active'], expected: [false, true] },
+])('$cause reports the foreground changes $expected', ({ events, expected }) => {
   const changes: boolean[] = [];
   device.subscribeToForeground((isForeground) => changes.push(isForeground));
   const [, handleChange] = jest.mocked(AppState.addEventListener).mock.calls[0]!;
+  const [, handleHidden] = services.addListener.mock.calls[0]!;
 
-  for (const state of states) handleChange(state);
+  for (const event of events) {
+    if (event === 'hidden') handleHidden();
+    else handleChange(event);
+  }
 
   expect(changes).toEqual(expected);
 });

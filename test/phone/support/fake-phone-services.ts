@@ -15,5 +15,6 @@ export function createFakePhoneServices(): jest.Mocked<RawPhoneServicesModule> {
       snapshotJson = json;
     }),
     excludeFromBackup: jest.fn(async () => undefined),
+    addListener: jest.fn(() => ({ remove: () => undefined })),
   };
 }

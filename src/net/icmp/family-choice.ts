@@ -24,3 +24,8 @@ export function parseFamilyChoice(
   }
   return acceptValue(option.family);
 }
+
+/** The message and advice for a name that does not resolve in the chosen family. */
+export function describeMissingFamily(family: IpFamily): [message: string, advice: string] {
+  return [`No IPv${family} address for this name`, 'Check the spelling, or choose Automatic.'];
+}

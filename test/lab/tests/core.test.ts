@@ -6,7 +6,6 @@ import {
   createTypeScriptCommand,
   describeDevice,
   PROVIDER_HOPS,
-  setIcmpMode,
   setLinkDown,
   startCapture,
   startLab,
@@ -30,14 +29,20 @@ const DNS_QUERY = encodeQuery([{ name: 'router.lan', typeCode: 1 }]);
 
 let lab: Lab;
 
-beforeAll(() => void buildAddon());
-beforeEach(async () => {
+async function startCoreLab(icmpMode: 'datagram' | 'raw' = 'datagram'): Promise<void> {
   const silentDevice = describeDevice(
     { name: 'silent', ip: SILENT_IP, mac: '02:00:5e:00:53:c8', behavior: 'silent' },
     22,
   );
-  lab = await startLab({ parts: ['provider'], lanPrefixLength: 22, extraHosts: [silentDevice] });
-});
+  lab = await startLab({
+    parts: ['provider'],
+    lanPrefixLength: 22,
+    extraHosts: [silentDevice],
+    icmpMode,
+  });
+}
+
+beforeAll(() => void buildAddon());
 afterEach(() => lab.stop());
 
 async function runCalls<Method extends BatchMethod>(
@@ -76,7 +81,7 @@ function addFilterRule(hostName: string, hook: string, rule: string): Promise<un
 
 describe.each(['datagram', 'raw'] as const)('ICMP over %s sockets', (icmpMode) => {
   const unprivileged = icmpMode === 'datagram';
-  beforeEach(() => setIcmpMode(lab, icmpMode));
+  beforeEach(() => startCoreLab(icmpMode));
 
   it('passes the whole contract', async () => {
     const output = await lab.execChecked(
@@ -131,7 +136,18 @@ describe.each(['datagram', 'raw'] as const)('ICMP over %s sockets', (icmpMode) =
   });
 });
 
+it('names the sysctl when both kinds of ICMP socket are refused', async () => {
+  await startCoreLab('raw');
+  const { error } = await runCall('sendEchoes', { probes: [{ ip: ROUTER_IP }], timeoutMs: 500 });
+  expect(error).toEqual({
+    code: 'icmp-unavailable',
+    message: expect.stringContaining('net.ipv4.ping_group_range'),
+  });
+});
+
 describe('coded errors', () => {
+  beforeEach(() => startCoreLab());
+
   async function collectErrorCodes(ip: string): Promise<unknown[]> {
     const reports = await Promise.all([
       runCall('sendEchoes', { probes: [{ ip }], timeoutMs: 500 }),
@@ -143,15 +159,6 @@ describe('coded errors', () => {
     ]);
     return reports.map(({ error }) => error?.code);
   }
-
-  it('names the sysctl when both kinds of ICMP socket are refused', async () => {
-    await setIcmpMode(lab, 'raw');
-    const { error } = await runCall('sendEchoes', { probes: [{ ip: ROUTER_IP }], timeoutMs: 500 });
-    expect(error).toEqual({
-      code: 'icmp-unavailable',
-      message: expect.stringContaining('net.ipv4.ping_group_range'),
-    });
-  });
 
   it('reports a link that is down as no-route, not as loss or filtering', async () => {
     await setLinkDown(lab, 'wifi');
@@ -171,6 +178,8 @@ describe('coded errors', () => {
 });
 
 describe('absent neighbors', () => {
+  beforeEach(() => startCoreLab());
+
   const ipsEndingWithRouter = [...LAN_IPS.filter((ip) => !ip.startsWith('192.168.1.')), ROUTER_IP];
 
   it('leave a port filtered when ARP fails', async () => {
@@ -205,6 +214,7 @@ describe('absent neighbors', () => {
 });
 
 it('sends a datagram again when a full queue refuses it', async () => {
+  await startCoreLab();
   await lab.execChecked(
     'phone',
     `ping -n -c 1 ${ROUTER_IP}; tc qdisc add dev wlan0 root tbf rate 200kbit burst 1600 limit 300`,
@@ -218,6 +228,8 @@ it('sends a datagram again when a full queue refuses it', async () => {
 });
 
 describe('the neighbor probe', () => {
+  beforeEach(() => startCoreLab());
+
   it('finds exactly the hosts of a /22, each as its turn comes', async () => {
     const { results } = await probeNeighbors(LAN_IPS, 3200);
     expect(results.map(({ ip }) => ip)).toEqual([ROUTER_IP, ADDRESSES.phone.ipv4, SILENT_IP]);
@@ -262,6 +274,7 @@ describe('the neighbor probe', () => {
 });
 
 it('reports the link state and its changes', async () => {
+  await startCoreLab();
   const watcher = lab.spawn('phone', createTypeScriptCommand(DRIVER_PATH, ['watch-network']));
   await watcher.waitForOutput(/wlan0/);
   await setLinkDown(lab, 'wifi');

@@ -16,7 +16,7 @@ interface BadgeProps {
 export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactElement {
   return (
     <View style={styles.badge(tone)}>
-      {icon && <Icon icon={icon} color={tone} size={13} />}
+      {icon && <Icon isInline icon={icon} color={tone} size={13} />}
       <Text variant="label" color={tone}>
         {label}
       </Text>

@@ -6,6 +6,7 @@ import { Icon, TONE_ICONS, type IconSource } from './icon';
 import { Column } from './layout';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useWindowLayout } from './use-window-layout';
 
 interface BannerProps {
   tone: Tone;
@@ -16,10 +17,11 @@ interface BannerProps {
 }
 
 export function Banner({ tone, title, message, icon, action }: BannerProps): ReactElement {
+  const { hasLargeText } = useWindowLayout();
   return (
-    <View style={styles.banner(tone)}>
-      <Icon icon={icon ?? TONE_ICONS[tone]} color={tone} size={22} />
-      <Column gap="xs" isFlexible>
+    <View style={[styles.banner(tone), !hasLargeText && styles.horizontal]}>
+      <Icon isInline icon={icon ?? TONE_ICONS[tone]} color={tone} size={22} />
+      <Column gap="xs" isFlexible={!hasLargeText}>
         <Text variant="strong">{title}</Text>
         {message !== undefined && <Text variant="caption">{message}</Text>}
         {action && (
@@ -36,12 +38,12 @@ export function Banner({ tone, title, message, icon, action }: BannerProps): Rea
 
 const styles = StyleSheet.create((theme) => ({
   banner: (tone: Tone) => ({
-    flexDirection: 'row',
     gap: theme.space.md,
     padding: theme.space.lg,
     borderRadius: theme.radius.card,
     backgroundColor: theme.colors[`${tone}Soft`],
   }),
+  horizontal: { flexDirection: 'row' },
   action: {
     alignSelf: 'flex-start',
     justifyContent: 'center',

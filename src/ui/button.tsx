@@ -5,13 +5,14 @@ import type { ForegroundColor, Palette } from './palette';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'danger';
+type ButtonVariant = 'primary' | 'inverse' | 'secondary' | 'plain' | 'danger';
 
 const VARIANT_COLORS: Record<
   ButtonVariant,
   { foreground: ForegroundColor; background?: keyof Palette }
 > = {
   primary: { foreground: 'onAccent', background: 'accent' },
+  inverse: { foreground: 'onInverse', background: 'inverse' },
   secondary: { foreground: 'accent', background: 'accentSoft' },
   plain: { foreground: 'accent' },
   danger: { foreground: 'bad', background: 'badSoft' },
@@ -36,14 +37,15 @@ export function Button({
   onPress,
 }: ButtonProps): ReactElement {
   const { foreground, background } = VARIANT_COLORS[variant];
+  const isLarge = variant === 'primary' || variant === 'inverse';
   return (
     <Touchable
       label={accessibilityLabel ?? label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.pill(background), styles.labelled, variant === 'primary' && styles.primary]}
+      style={[styles.pill(background), styles.labelled, isLarge && styles.large]}
     >
-      {icon && <Icon icon={icon} color={foreground} size={18} />}
+      {icon && <Icon isInline icon={icon} color={foreground} size={18} />}
       <Text variant="strong" color={foreground} isCentered>
         {label}
       </Text>
@@ -51,12 +53,17 @@ export function Button({
   );
 }
 
-type IconButtonProps = Omit<ButtonProps, 'accessibilityLabel'> & { icon: IconSource };
+type IconButtonProps = Omit<ButtonProps, 'accessibilityLabel'> & {
+  icon: IconSource;
+  /** Matches the height of a primary button. */
+  isLarge?: boolean;
+};
 
 export function IconButton({
   label,
   icon,
   variant = 'plain',
+  isLarge,
   isDisabled,
   onPress,
 }: IconButtonProps): ReactElement {
@@ -66,7 +73,7 @@ export function IconButton({
       label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={styles.pill(background)}
+      style={[styles.pill(background), isLarge && styles.large]}
     >
       <Icon icon={icon} color={foreground} />
     </Touchable>
@@ -78,7 +85,8 @@ const styles = StyleSheet.create((theme) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: theme.radius.pill,
+    // Not a full pill: a label that wraps at large text sizes would spill over its corners.
+    borderRadius: theme.space.xxl,
     backgroundColor: background ? theme.colors[background] : 'transparent',
   }),
   labelled: {
@@ -86,5 +94,5 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: theme.space.lg,
     paddingVertical: theme.space.sm,
   },
-  primary: { minHeight: 52, paddingHorizontal: theme.space.xl },
+  large: { minHeight: theme.largeTouchTarget, minWidth: theme.largeTouchTarget },
 }));

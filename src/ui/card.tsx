@@ -41,18 +41,24 @@ export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): Re
 
 interface SectionProps {
   title: string;
-  /** Shown opposite the title. */
+  /** Shown opposite the title, like `accessory`. */
+  caption?: string;
   accessory?: ReactNode;
   children?: ReactNode;
 }
 
-export function Section({ title, accessory, children }: SectionProps): ReactElement {
+export function Section({ title, caption, accessory, children }: SectionProps): ReactElement {
   return (
     <Column gap="sm">
       <Row justify="space-between" isWrapping style={styles.sectionHeader}>
         <Text variant="heading" role="heading" aria-level={2}>
           {title}
         </Text>
+        {caption !== undefined && (
+          <Text variant="caption" color="muted">
+            {caption}
+          </Text>
+        )}
         {accessory}
       </Row>
       {children}
@@ -75,5 +81,5 @@ const styles = StyleSheet.create((theme) => ({
     borderBottomRightRadius: theme.radius.card,
     paddingBottom: theme.space.xs,
   },
-  sectionHeader: { paddingHorizontal: theme.space.xs, paddingTop: theme.space.sm },
+  sectionHeader: { rowGap: 0, paddingHorizontal: theme.space.xs, paddingTop: theme.space.sm },
 }));

@@ -3,17 +3,25 @@ import { StyleSheet } from 'react-native-unistyles';
 import { FieldFrame, type FieldProps } from './field';
 import { Row } from './layout';
 import { Text } from './text';
-import { Touchable } from './touchable';
+import { Touchable, type TouchableProps } from './touchable';
 
 interface ChipProps {
   label: string;
   role: 'radio' | 'checkbox';
   isSelected: boolean;
   isDisabled?: boolean;
+  style?: TouchableProps['style'];
   onPress: () => void;
 }
 
-export function Chip({ label, role, isSelected, isDisabled, onPress }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  role,
+  isSelected,
+  isDisabled,
+  style,
+  onPress,
+}: ChipProps): ReactElement {
   return (
     <Touchable
       label={label}
@@ -21,7 +29,7 @@ export function Chip({ label, role, isSelected, isDisabled, onPress }: ChipProps
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, isSelected && styles.selected, style]}
     >
       <Text variant="label" color={isSelected ? 'accent' : 'muted'}>
         {label}
@@ -35,6 +43,7 @@ interface ChoiceChipsProps<Value extends string> extends Omit<FieldProps, 'onCha
   onChange: (value: Value) => void;
 }
 
+/** One choice of several. The chips join into a segmented control. */
 export function ChoiceChips<Value extends string>({
   options,
   value,
@@ -44,7 +53,13 @@ export function ChoiceChips<Value extends string>({
 }: ChoiceChipsProps<Value>): ReactElement {
   return (
     <FieldFrame {...frameProps}>
-      <Row isWrapping role="radiogroup" aria-label={frameProps.label}>
+      <Row
+        gap="none"
+        isWrapping
+        role="radiogroup"
+        aria-label={frameProps.label}
+        style={styles.track}
+      >
         {options.map((option) => (
           <Chip
             key={option.value}
@@ -52,6 +67,7 @@ export function ChoiceChips<Value extends string>({
             label={option.label}
             isSelected={option.value === value}
             isDisabled={isDisabled}
+            style={styles.segment}
             onPress={() => onChange(option.value)}
           />
         ))}
@@ -83,7 +99,7 @@ export function MultiChoiceChips({
 
   return (
     <FieldFrame {...frameProps}>
-      <Row isWrapping role="group" aria-label={frameProps.label}>
+      <Row gap="xs" isWrapping role="group" aria-label={frameProps.label}>
         {options.map((option) => (
           <Chip
             key={option.value}
@@ -91,6 +107,7 @@ export function MultiChoiceChips({
             label={option.label}
             isSelected={selectedValues.has(option.value)}
             isDisabled={isDisabled}
+            style={styles.compact}
             onPress={() => toggleOption(option.value)}
           />
         ))}
@@ -110,4 +127,8 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.neutralSoft,
   },
   selected: { borderColor: theme.colors.accent, backgroundColor: theme.colors.accentSoft },
+  track: { borderRadius: theme.radius.card, backgroundColor: theme.colors.neutralSoft },
+  // As high as a text field beside it.
+  segment: { flexGrow: 1, minHeight: 48, paddingHorizontal: 2 },
+  compact: { paddingHorizontal: theme.space.sm },
 }));

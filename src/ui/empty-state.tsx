@@ -34,6 +34,6 @@ const styles = StyleSheet.create((theme) => ({
     maxWidth: 400,
     gap: theme.space.md,
     paddingHorizontal: theme.space.lg,
-    paddingVertical: theme.space.xxl,
+    paddingVertical: theme.space.xl,
   },
 }));

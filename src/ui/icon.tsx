@@ -15,19 +15,24 @@ export const TONE_ICONS: Record<Tone, IconName> = {
   neutral: 'info',
 };
 
+const MAX_INLINE_ICON_SCALE = 1.7;
+
 interface IconProps {
   icon: IconSource;
   color?: ForegroundColor;
   size?: number;
+  /** Grows with the system's text size, to match the text beside it. */
+  isInline?: boolean;
 }
 
 /** Decorative: the text or label beside it carries the meaning. */
-export function Icon({ icon, color = 'text', size = 20 }: IconProps): ReactElement {
-  const { theme } = useUnistyles();
+export function Icon({ icon, color = 'text', size = 20, isInline }: IconProps): ReactElement {
+  const { theme, rt: runtime } = useUnistyles();
+  const scale = isInline ? Math.min(runtime.fontScale, MAX_INLINE_ICON_SCALE) : 1;
   const Glyph = typeof icon === 'string' ? ICONS[icon] : icon;
   return (
     <View aria-hidden>
-      <Glyph color={theme.colors[color]} size={size} />
+      <Glyph color={theme.colors[color]} size={size * scale} />
     </View>
   );
 }

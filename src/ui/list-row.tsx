@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { Tone } from '../text/tone';
-import { IconCircle, type IconSource } from './icon';
+import { Icon, IconCircle, type IconSource } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
@@ -23,6 +23,8 @@ interface ListRowProps extends Pick<
   /** Defaults to the visible text. */
   accessibilityLabel?: string;
   isSelected?: boolean;
+  /** Marks a row that opens more detail. */
+  hasChevron?: boolean;
   onPress?: () => void;
 }
 
@@ -30,18 +32,23 @@ export function ListRow({
   title,
   subtitle,
   icon,
-  iconTone,
+  iconTone = 'accent',
   trailing,
   children,
   accessibilityLabel,
   isSelected,
+  hasChevron,
   onPress,
   ...touchableProps
 }: ListRowProps): ReactElement {
   const { hasLargeText } = useWindowLayout();
   const content = (
     <>
-      {icon && <IconCircle icon={icon} tone={iconTone} />}
+      {icon && !hasLargeText && <IconCircle icon={icon} tone={iconTone} />}
+      {/* Large text needs the width, so only an icon whose tone carries meaning stays. */}
+      {icon && hasLargeText && iconTone !== 'accent' && iconTone !== 'neutral' && (
+        <Icon icon={icon} color={iconTone} size={24} />
+      )}
       <Column gap="none" isFlexible>
         <Text variant="strong" color={isSelected ? 'accent' : 'text'}>
           {title}
@@ -52,16 +59,24 @@ export function ListRow({
           </Text>
         )}
         {children}
-        {hasLargeText && <Row isWrapping>{trailing}</Row>}
+        {hasLargeText && trailing && <Row style={styles.stackedTrailing}>{trailing}</Row>}
       </Column>
       {!hasLargeText && trailing}
+      {hasChevron && <Icon icon="chevron-right" color="muted" />}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) {
+    return (
+      <View accessible role="group" aria-label={accessibilityLabel} style={styles.row}>
+        {content}
+      </View>
+    );
+  }
   return (
     <Touchable
       {...touchableProps}
       label={accessibilityLabel ?? null}
+      accessibilityState={{ selected: isSelected }}
       onPress={() => onPress()}
       style={styles.row}
     >
@@ -77,4 +92,5 @@ const styles = StyleSheet.create((theme) => ({
     gap: theme.space.md,
     paddingVertical: theme.space.md,
   },
+  stackedTrailing: { paddingTop: theme.space.xs },
 }));

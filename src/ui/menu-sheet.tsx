@@ -1,9 +1,11 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 import { RowCard } from './card';
-import type { IconSource } from './icon';
-import { ListRow } from './list-row';
+import { Icon, type IconSource } from './icon';
 import { Sheet, type SheetProps } from './sheet';
+import { Text } from './text';
+import { Touchable } from './touchable';
 
 export interface MenuItem {
   label: string;
@@ -36,14 +38,26 @@ export function MenuSheet({ items, ...sheetProps }: MenuSheetProps): ReactElemen
     <Sheet {...sheetProps} onDismiss={runChosenItem}>
       <RowCard>
         {items.map((item) => (
-          <ListRow
+          <Touchable
             key={item.label}
-            title={item.label}
-            icon={item.icon}
+            label={item.label}
             onPress={() => chooseItem(item)}
-          />
+            style={styles.item}
+          >
+            <Icon isInline icon={item.icon} color="accent" />
+            <Text>{item.label}</Text>
+          </Touchable>
         ))}
       </RowCard>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.space.lg,
+    paddingVertical: theme.space.md,
+  },
+}));

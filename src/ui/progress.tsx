@@ -30,7 +30,7 @@ export function ProgressBar({
 export function Spinner({ label }: { label: string }): ReactElement {
   const { theme } = useUnistyles();
   if (useReducedMotion()) return <Icon icon="clock" color="accent" />;
-  return <ActivityIndicator aria-label={label} color={theme.colors.accent} />;
+  return <ActivityIndicator accessible aria-label={label} color={theme.colors.accent} />;
 }
 
 const styles = StyleSheet.create((theme) => ({

@@ -1,17 +1,28 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { CardSegment } from './card';
+import { Column, Row } from './layout';
 import { ResultSlotsContext, type ListSlot } from './result-slots';
+import { useResultReveal, type RevealedRun } from './use-result-reveal';
 import { TWO_PANE_MIN_WIDTH } from './use-window-layout';
 
 const THREE_PANE_MIN_WIDTH = 1140;
+/** In a wider row, a value is too far from its label. */
+const MAX_RESULT_WIDTH = 840;
+const MAX_ACTIONS_WIDTH = 480;
 
 interface ResultLayoutProps {
   /** The width available to the layout. */
   width: number;
   form?: ReactNode;
+  /** Buttons that stay in view: under the form in its own pane, or else along the bottom edge. */
+  actions: ReactNode;
+  /** The run that the form started. Its result is scrolled into view. */
+  run?: RevealedRun;
+  /** The tab bar already clears the bottom safe area. */
+  isAboveTabBar?: boolean;
   children: ReactNode;
 }
 
@@ -19,7 +30,14 @@ interface ResultLayoutProps {
  * Arranges a form, a result and the result's detail. It owns the one scrolling list, so that the
  * form keeps its focus while results come and go, and a `ResultList` inside can be virtualized.
  */
-export function ResultLayout({ width, form, children }: ResultLayoutProps): ReactElement {
+export function ResultLayout({
+  width,
+  form,
+  actions,
+  run,
+  isAboveTabBar,
+  children,
+}: ResultLayoutProps): ReactElement {
   const [list, setList] = useState<ListSlot<unknown> | null>(null);
   const [detail, setDetail] = useState<ReactNode>(null);
   const isWide = width >= TWO_PANE_MIN_WIDTH;
@@ -28,37 +46,67 @@ export function ResultLayout({ width, form, children }: ResultLayoutProps): Reac
   const slots = useMemo(() => ({ setList, setDetail: isWide ? setDetail : null }), [isWide]);
   const items = list?.items ?? [];
 
+  const listRef = useRef<FlashListRef<unknown>>(null);
+  const [formHeight, setFormHeight] = useState(0);
+  const [listHeight, setListHeight] = useState(0);
+  const revealProps = useResultReveal({
+    listRef,
+    run,
+    formHeight: hasFormPane ? 0 : formHeight,
+    listHeight,
+  });
+
   return (
     <View style={styles.panes}>
       {hasFormPane && (
         <View style={styles.formPane}>
-          <ScrollView keyboardShouldPersistTaps="handled">
-            <View style={styles.formContent}>{form}</View>
-          </ScrollView>
+          <View style={styles.formScroller}>
+            <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+              {form}
+            </ScrollView>
+          </View>
+          <Row>{actions}</Row>
         </View>
       )}
       <View style={styles.resultPane}>
-        <FlashList
-          data={items}
-          extraData={list}
-          keyExtractor={(item) => list?.getKey(item) ?? ''}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
-          ListHeaderComponent={
-            <View style={styles.header}>
-              {!hasFormPane && form}
-              <ResultSlotsContext value={slots}>{children}</ResultSlotsContext>
-            </View>
-          }
-          renderItem={({ item, index }) => (
-            <View style={styles.item}>
-              <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
-                {list?.renderItem(item)}
-              </CardSegment>
-            </View>
-          )}
-          ListFooterComponent={<View style={styles.footer}>{list?.footer}</View>}
-        />
+        <Column isFlexible onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}>
+          <FlashList
+            ref={listRef}
+            data={items}
+            extraData={list}
+            keyExtractor={(item) => list?.getKey(item) ?? ''}
+            keyboardShouldPersistTaps="handled"
+            maintainVisibleContentPosition={{ disabled: true }}
+            {...revealProps}
+            ListHeaderComponent={
+              <View style={[styles.column, styles.header]}>
+                {!hasFormPane && form !== undefined && (
+                  <View onLayout={(event) => setFormHeight(event.nativeEvent.layout.height)}>
+                    {form}
+                  </View>
+                )}
+                <ResultSlotsContext value={slots}>{children}</ResultSlotsContext>
+              </View>
+            }
+            renderItem={({ item, index }) => (
+              <View style={styles.column}>
+                <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
+                  {list?.renderItem(item)}
+                </CardSegment>
+              </View>
+            )}
+            ListFooterComponent={
+              <View style={[styles.column, styles.footer, hasFormPane && styles.bottomInset]}>
+                {list?.footer}
+              </View>
+            }
+          />
+        </Column>
+        {!hasFormPane && (
+          <View style={[styles.actionBar, !isAboveTabBar && styles.bottomInset]}>
+            <Row style={styles.actions}>{actions}</Row>
+          </View>
+        )}
       </View>
       {detail !== null && <View style={styles.detailPane}>{detail}</View>}
     </View>
@@ -67,21 +115,31 @@ export function ResultLayout({ width, form, children }: ResultLayoutProps): Reac
 
 const styles = StyleSheet.create((theme, runtime) => ({
   panes: { flex: 1, flexDirection: 'row' },
-  formPane: { width: 350 },
-  formContent: { padding: theme.space.lg, paddingRight: 0, paddingTop: theme.space.sm },
+  formPane: {
+    width: 350,
+    gap: theme.space.md,
+    paddingTop: theme.space.sm,
+    paddingBottom: runtime.insets.bottom + theme.space.md,
+    paddingLeft: theme.space.lg,
+  },
+  formScroller: { flexShrink: 1 },
   resultPane: { flex: 1 },
   detailPane: { width: 390, borderLeftWidth: 1, borderLeftColor: theme.colors.border },
-  header: {
-    gap: theme.space.md,
+  column: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_RESULT_WIDTH,
     paddingHorizontal: theme.space.lg,
-    paddingTop: theme.space.sm,
-    paddingBottom: theme.space.md,
   },
-  item: { paddingHorizontal: theme.space.lg },
-  footer: {
-    gap: theme.space.md,
+  header: { gap: theme.space.md, paddingTop: theme.space.sm, paddingBottom: theme.space.md },
+  footer: { gap: theme.space.md, paddingVertical: theme.space.md },
+  actionBar: {
+    alignItems: 'center',
     paddingHorizontal: theme.space.lg,
-    paddingTop: theme.space.md,
-    paddingBottom: runtime.insets.bottom + theme.space.lg,
+    paddingVertical: theme.space.md,
+    borderTopWidth: 1,
+    borderTopColor: theme.colors.border,
   },
+  actions: { width: '100%', maxWidth: MAX_ACTIONS_WIDTH },
+  bottomInset: { paddingBottom: runtime.insets.bottom + theme.space.md },
 }));

@@ -1,13 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View, type ViewProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Row } from './layout';
 import { Text } from './text';
 
+/** A title bar does not scroll, so a larger title would take the content's room. */
+const MAX_BAR_TITLE_SCALE = 1.5;
+
 /** The root of a screen: the ground color, the safe area and room for the keyboard. */
-export function Screen({ children }: { children: ReactNode }): ReactElement {
+export function Screen({
+  children,
+  onAccessibilityEscape,
+}: Pick<ViewProps, 'children' | 'onAccessibilityEscape'>): ReactElement {
   return (
-    <View role="main" style={styles.screen}>
+    <View role="main" onAccessibilityEscape={onAccessibilityEscape} style={styles.screen}>
       <KeyboardAvoidingView behavior="padding" style={styles.content}>
         {children}
       </KeyboardAvoidingView>
@@ -44,6 +50,20 @@ export function ScreenTitle({
       </Text>
       {accessory}
     </Row>
+  );
+}
+
+export function BarTitle({ title, level }: { title: string; level: 1 | 2 }): ReactElement {
+  return (
+    <Text
+      variant="title"
+      role="heading"
+      aria-level={level}
+      numberOfLines={2}
+      maxFontSizeMultiplier={MAX_BAR_TITLE_SCALE}
+    >
+      {title}
+    </Text>
   );
 }
 

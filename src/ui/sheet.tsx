@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Banner } from './banner';
 import { IconButton } from './button';
 import { Row } from './layout';
-import { Text } from './text';
+import { BarTitle } from './screen';
 import { ToastHost } from './toast';
 import { useWindowLayout } from './use-window-layout';
 
@@ -18,17 +18,15 @@ interface PanelProps {
 /** A title, a Close button and scrolling content: the inside of a sheet or a side pane. */
 export function Panel({ title, onClose, children }: PanelProps): ReactElement {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
-      <View style={styles.panel}>
-        <Row justify="space-between">
-          <Text variant="title" role="heading" aria-level={2}>
-            {title}
-          </Text>
-          <IconButton label="Close" icon="x" variant="secondary" onPress={onClose} />
-        </Row>
-        {children}
-      </View>
-    </ScrollView>
+    <>
+      <Row justify="space-between" style={styles.titleBar}>
+        <BarTitle title={title} level={2} />
+        <IconButton label="Close" icon="x" variant="secondary" onPress={onClose} />
+      </Row>
+      <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+        <View style={styles.panel}>{children}</View>
+      </ScrollView>
+    </>
   );
 }
 
@@ -101,9 +99,10 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create((theme, runtime) => ({
+  titleBar: { padding: theme.space.lg, paddingBottom: theme.space.md },
   panel: {
     gap: theme.space.md,
-    padding: theme.space.lg,
+    paddingHorizontal: theme.space.lg,
     paddingBottom: runtime.insets.bottom + theme.space.lg,
   },
   overlay: {
@@ -128,7 +127,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
     overflow: 'hidden',
     borderTopLeftRadius: theme.radius.card,
     borderTopRightRadius: theme.radius.card,
-    backgroundColor: theme.colors.background,
+    backgroundColor: theme.colors.sheet,
   },
   dialog: {
     marginBottom: theme.space.xl,

@@ -62,6 +62,7 @@ export function TextField({
           kind !== 'text' && styles.mono,
           isFocused && styles.focused,
           error !== undefined && styles.invalid,
+          isDisabled && styles.disabled,
         ]}
       />
     </FieldFrame>
@@ -87,4 +88,5 @@ const styles = StyleSheet.create((theme) => ({
   mono: { fontFamily: theme.fonts.mono },
   focused: { borderColor: theme.colors.accent },
   invalid: { borderColor: theme.colors.bad },
+  disabled: { borderColor: theme.colors.surfaceMuted, color: theme.colors.muted },
 }));

@@ -15,6 +15,13 @@ export type TextVariant =
   | 'mono'
   | 'monoSmall';
 
+/** Large type grows less than body text, as both systems' own styles do, so that words stay whole. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.5,
+  title: 1.7,
+  figure: 2,
+};
+
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ForegroundColor;
@@ -30,9 +37,19 @@ export function Text({
 }: TextProps): ReactElement {
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...props}
       style={[styles[variant], styles.base(color), isCentered && styles.centered, style]}
     />
+  );
+}
+
+/** A remark between cards. */
+export function Footnote({ children }: { children: string }): ReactElement {
+  return (
+    <Text variant="caption" color="muted" isCentered style={styles.footnote}>
+      {children}
+    </Text>
   );
 }
 
@@ -44,6 +61,7 @@ const styles = StyleSheet.create((theme) => ({
     maxWidth: '100%',
   }),
   centered: { textAlign: 'center' },
+  footnote: { paddingHorizontal: theme.space.lg },
   display: {
     fontFamily: theme.fonts.heading,
     fontSize: 30,

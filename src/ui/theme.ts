@@ -7,6 +7,8 @@ const TOKENS = {
   radius: { field: 16, card: 24, pill: 999 },
   /** The smallest size of anything that can be tapped. */
   touchTarget: 44,
+  /** The size of a screen's main action. */
+  largeTouchTarget: 52,
   fonts: {
     heading: Platform.select({ ios: 'ui-rounded' }),
     mono: Platform.select({ ios: 'ui-monospace', default: 'monospace' }),

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { StyleSheet } from 'react-native-unistyles';
@@ -8,8 +9,9 @@ import { Text } from './text';
 
 const TOAST_DURATION_MS = 2500;
 const ERROR_TOAST_DURATION_MS = 6000;
-/** Clears the tab bar. */
-const TOAST_BOTTOM_OFFSET = 76;
+/** Clears the tab bar and the action bar. */
+const TOAST_BOTTOM_OFFSET = 92;
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 export function showToast(message: string): void {
   Toast.show({ type: 'success', text1: message, visibilityTime: TOAST_DURATION_MS });
@@ -34,9 +36,11 @@ export async function saveOrShowError(write: Promise<unknown>): Promise<boolean>
 
 function ToastBody({ tone, message }: { tone: 'good' | 'bad'; message?: string }): ReactElement {
   return (
-    <View role="status" style={styles.toast}>
-      <Icon icon={TONE_ICONS[tone]} color={tone} />
-      <Text variant="strong">{message}</Text>
+    <View role="status" style={[styles.toast, tone === 'bad' && styles.error]}>
+      <Icon isInline icon={TONE_ICONS[tone]} color="onInverse" />
+      <Text variant="strong" color="onInverse">
+        {message}
+      </Text>
     </View>
   );
 }
@@ -50,10 +54,12 @@ const TOAST_CONFIG: ToastConfig = {
 /** Mounted at the root and inside each modal, which is drawn above the root. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   return (
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
       bottomOffset={insets.bottom + TOAST_BOTTOM_OFFSET}
     />
   );
@@ -67,10 +73,9 @@ const styles = StyleSheet.create((theme) => ({
     maxWidth: '90%',
     paddingHorizontal: theme.space.lg,
     paddingVertical: theme.space.md,
-    borderWidth: 1,
-    borderColor: theme.colors.border,
     borderRadius: theme.radius.card,
-    backgroundColor: theme.colors.surface,
+    backgroundColor: theme.colors.inverse,
     boxShadow: '0 6px 24px rgba(0, 0, 0, 0.22)',
   },
+  error: { backgroundColor: theme.colors.bad },
 }));

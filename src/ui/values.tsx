@@ -1,11 +1,13 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { MISSING_VALUE } from '../text/numbers';
+import { formatMs, MISSING_VALUE } from '../text/numbers';
+import { rateLatency, type Tone } from '../text/tone';
+import { Badge } from './badge';
 import { Button } from './button';
 import { Column, Row } from './layout';
 import { MenuSheet, type MenuItem } from './menu-sheet';
-import { Text, type TextVariant } from './text';
+import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
 import { useValueActions } from './value-actions';
 
@@ -50,22 +52,6 @@ export function HostTouchable({ value, ...props }: ValueTouchableProps): ReactEl
   );
 }
 
-export function HostValue({
-  host,
-  variant = 'mono',
-}: {
-  host: string;
-  variant?: TextVariant;
-}): ReactElement {
-  return (
-    <HostTouchable value={host} label={host} style={styles.inlineValue}>
-      <Text variant={variant} color="accent">
-        {host}
-      </Text>
-    </HostTouchable>
-  );
-}
-
 interface ValueRowProps {
   label: string;
   value: string | null;
@@ -75,6 +61,8 @@ interface ValueRowProps {
   accessory?: ReactNode;
   /** What a screen reader says for `accessory`. */
   accessoryLabel?: string;
+  /** A badge that rates the value. */
+  rating?: { tone: Tone; label: string };
 }
 
 /** A label and its value, side by side or, when they do not fit, on two lines. */
@@ -83,7 +71,8 @@ export function ValueRow({
   value,
   kind = 'text',
   accessory,
-  accessoryLabel,
+  rating,
+  accessoryLabel = rating?.label,
 }: ValueRowProps): ReactElement {
   const content = (
     <>
@@ -96,10 +85,16 @@ export function ValueRow({
           {value ?? MISSING_VALUE}
         </Text>
         {accessory}
+        {rating && <Badge {...rating} />}
       </Row>
     </>
   );
-  if (value === null) return <View style={styles.row}>{content}</View>;
+  if (value === null)
+    return (
+      <View accessible style={styles.row}>
+        {content}
+      </View>
+    );
   const RowTouchable = kind === 'host' ? HostTouchable : CopyTouchable;
   const spokenValue = accessoryLabel === undefined ? value : `${value}, ${accessoryLabel}`;
   return (
@@ -107,6 +102,18 @@ export function ValueRow({
       {content}
     </RowTouchable>
   );
+}
+
+/** A measured delay with its rating. Null is a missing value. */
+export function LatencyRow({
+  label,
+  latencyMs,
+}: {
+  label: string;
+  latencyMs: number | null;
+}): ReactElement {
+  if (latencyMs === null) return <ValueRow label={label} value={null} />;
+  return <ValueRow label={label} value={formatMs(latencyMs)} rating={rateLatency(latencyMs)} />;
 }
 
 /** Raw multi-line text with a Copy button. */
@@ -125,7 +132,6 @@ export function CodeBlock({ text }: { text: string }): ReactElement {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  inlineValue: { flexShrink: 1, justifyContent: 'center' },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -35,7 +35,7 @@ export function EditFavouriteSheet({ favourite, onClose }: EditFavouriteSheetPro
       <TextField
         kind="text"
         label="Label"
-        note={`${favourite.tool.title} of ${favourite.target}`}
+        note={`${favourite.tool.title} · ${favourite.target}`}
         maxLength={MAX_LABEL_LENGTH}
         value={label}
         onChange={setLabel}

@@ -1,10 +1,12 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
 import { IconButton } from '../../ui/button';
 import { RowCard } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Screen, ScreenTitle, ScrollColumn } from '../../ui/screen';
+import { useWindowLayout } from '../../ui/use-window-layout';
 import { openTool, repeatRun } from '../navigation';
 import { EmptyTab } from '../shell/empty-tab';
 import { useApp } from '../use-app';
@@ -13,6 +15,8 @@ import { EditFavouriteSheet } from './edit-favourite-sheet';
 export const FavouritesScreen = observer(function FavouritesScreen() {
   const app = useApp();
   const { favourites } = app.favourites;
+  const { isNarrow, hasLargeText } = useWindowLayout();
+  const isStacked = isNarrow && hasLargeText;
   const [editedId, setEditedId] = useState<string | null>(null);
   const editedFavourite = favourites.find(({ id }) => id === editedId);
 
@@ -32,10 +36,16 @@ export const FavouritesScreen = observer(function FavouritesScreen() {
         <ScreenTitle title="Favourites" />
         <RowCard>
           {favourites.map(({ id, tool, target, label, params }) => (
-            <Row key={id} gap="none">
-              <Column isFlexible>
+            <Row
+              key={id}
+              gap="none"
+              justify="flex-end"
+              isWrapping
+              style={isStacked && styles.stackedRow}
+            >
+              <Column isFlexible={!isStacked} style={isStacked && styles.fullWidth}>
                 <ListRow
-                  icon={tool.icon}
+                  icon={isNarrow ? undefined : tool.icon}
                   title={label}
                   subtitle={label === target ? tool.title : `${tool.title} · ${target}`}
                   onPress={() => void openTool(app, tool, params)}
@@ -58,3 +68,8 @@ export const FavouritesScreen = observer(function FavouritesScreen() {
     </Screen>
   );
 });
+
+const styles = StyleSheet.create((theme) => ({
+  stackedRow: { paddingBottom: theme.space.md },
+  fullWidth: { width: '100%' },
+}));

@@ -11,7 +11,7 @@ import { Chip } from '../../ui/chips';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { EmptyState } from '../../ui/empty-state';
 import { ScreenTitle } from '../../ui/screen';
-import { TextField } from '../../ui/text-field';
+import { SearchField } from '../../ui/search-field';
 import { saveOrShowError } from '../../ui/toast';
 import { useApp } from '../use-app';
 import { HistoryRow } from './history-row';
@@ -45,13 +45,7 @@ export const HistoryList = observer(function HistoryList({ selectedId, onOpen }:
             <Button label="Clear all" variant="plain" onPress={() => setIsClearOpen(true)} />
           }
         />
-        <TextField
-          kind="address"
-          label="Search by target"
-          placeholder="Host, address or URL"
-          value={searchText}
-          onChange={setSearchText}
-        />
+        <SearchField label="Search by target" value={searchText} onChange={setSearchText} />
       </View>
       <ScrollView
         horizontal

@@ -44,6 +44,7 @@ export const HistoryRow = memo(function HistoryRow({
   const { tool, target, status, summary } = run;
   const age = formatAge(run.startedAt, nowMs);
   const statusLabel = RUN_STATUS_LABELS[status];
+  const needsAttention = summary.tone === 'bad' || summary.tone === 'warning';
   const name = `${tool.title} ${target}`.trim();
 
   const renderDeleteAction = (): ReactElement => (
@@ -82,7 +83,11 @@ export const HistoryRow = memo(function HistoryRow({
           onPress={() => !isSwiped && onOpen(run)}
         >
           {summary.text !== statusLabel && (
-            <Text variant="caption" numberOfLines={2}>
+            <Text
+              variant="caption"
+              color={needsAttention ? summary.tone : 'text'}
+              numberOfLines={2}
+            >
               {summary.text}
             </Text>
           )}

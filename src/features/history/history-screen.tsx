@@ -53,6 +53,7 @@ export const HistoryScreen = observer(function HistoryScreen() {
                 key={selectedRun.id}
                 run={selectedRun}
                 width={width - LIST_PANE_WIDTH}
+                isAboveTabBar
               />
             ) : (
               <EmptyState

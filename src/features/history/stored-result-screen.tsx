@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useWindowLayout } from '../../ui/use-window-layout';
+import { leaveScreen } from '../navigation';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { StackScreen } from '../shell/stack-screen';
 import { useApp } from '../use-app';
@@ -13,7 +14,7 @@ export const StoredResultScreen = observer(function StoredResultScreen() {
   if (!run) return <NotFoundScreen />;
   return (
     <StackScreen title={run.tool.title}>
-      <StoredResult key={run.id} run={run} width={width} />
+      <StoredResult key={run.id} run={run} width={width} onDelete={leaveScreen} />
     </StackScreen>
   );
 });

@@ -17,9 +17,7 @@ import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { RowCard } from '../../ui/card';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
-import { Icon } from '../../ui/icon';
 import type { IconName } from '../../ui/icon-set';
-import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { HostTouchable } from '../../ui/values';
@@ -103,12 +101,8 @@ export const NetworkCard = observer(function NetworkCard() {
         {...connection}
         iconTone={link ? 'good' : 'neutral'}
         accessibilityLabel={`${connection.title}, ${connection.subtitle}${hasVpn ? ', VPN on' : ''}`}
-        trailing={
-          <Row>
-            {hasVpn && <Badge label="VPN on" icon="shield-check" />}
-            <Icon icon="chevron-right" color="muted" />
-          </Row>
-        }
+        trailing={hasVpn && <Badge label="VPN on" icon="shield-check" />}
+        hasChevron
         onPress={() => router.navigate('/tool/netinfo')}
       />
       {link && (

@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { splitIntoChunks } from '../../net/chunks';
 import type { AnyTool, ToolGroup } from '../../runs/tool';
 import { TOOLS } from '../../tools/registry';
 import { Badge } from '../../ui/badge';
@@ -16,11 +17,17 @@ import { openTool } from '../navigation';
 import { FreeRunBadge, getFreeRunState } from '../tool/free-run-badge';
 import { useApp } from '../use-app';
 
-/** At normal text size. Fits "1 free run today" on one line. */
-const MIN_TILE_WIDTH = 160;
+/** At normal text size, with its share of the margins. Fits "1 free run today" on one line. */
+const MIN_TILE_WIDTH = 180;
 const MAX_COLUMN_COUNT = 4;
 
-const ToolTile = observer(function ToolTile({ tool }: { tool: AnyTool }) {
+interface ToolTileProps {
+  tool: AnyTool;
+  /** Puts the icon beside the text, for a tile that has a row to itself. */
+  isHorizontal: boolean;
+}
+
+const ToolTile = observer(function ToolTile({ tool, isHorizontal }: ToolTileProps) {
   const app = useApp();
   const { isRunning } = app.getSession(tool);
   const freeRun = getFreeRunState(tool, app.premium);
@@ -29,23 +36,26 @@ const ToolTile = observer(function ToolTile({ tool }: { tool: AnyTool }) {
     <Touchable
       label={[tool.title, tool.tagline, stateLabel].filter(Boolean).join(', ')}
       onPress={() => void openTool(app, tool)}
-      style={styles.tile}
+      style={[styles.tile, isHorizontal && styles.horizontalTile]}
     >
       <IconCircle icon={tool.icon} />
-      <Column gap="none" style={styles.tileText}>
-        <Text variant="strong">{tool.title}</Text>
-        <Text variant="caption" color="muted">
-          {tool.tagline}
-        </Text>
-      </Column>
-      {isRunning && <Badge label="Running" tone="good" icon="activity" />}
-      {!isRunning && freeRun && <FreeRunBadge {...freeRun} />}
+      <View style={styles.tileBody}>
+        <Column gap="none">
+          <Text variant="strong">{tool.title}</Text>
+          <Text variant="caption" color="muted">
+            {tool.tagline}
+          </Text>
+        </Column>
+        {isRunning && <Badge label="Running" tone="good" icon="activity" />}
+        {!isRunning && freeRun && <FreeRunBadge {...freeRun} />}
+      </View>
     </Touchable>
   );
 });
 
 function GuidedCheckTile({ tool }: { tool: AnyTool }): ReactElement {
   const app = useApp();
+  const { hasLargeText } = useWindowLayout();
   return (
     <Touchable
       label={`${tool.title}, ${tool.tagline}`}
@@ -53,62 +63,67 @@ function GuidedCheckTile({ tool }: { tool: AnyTool }): ReactElement {
       style={styles.guidedTile}
     >
       <Row gap="lg">
-        <Icon icon={tool.icon} color="onAccent" size={28} />
+        {!hasLargeText && <Icon icon={tool.icon} color="onHero" size={28} />}
         <Column gap="none" isFlexible>
-          <Text variant="heading" color="onAccent">
+          <Text variant="heading" color="onHero">
             {tool.title}
           </Text>
-          <Text variant="caption" color="onAccent">
+          <Text variant="caption" color="onHero">
             {tool.tagline}
           </Text>
         </Column>
-        <Icon icon="arrow-right" color="onAccent" />
+        <Icon icon="arrow-right" color="onHero" />
       </Row>
     </Touchable>
   );
 }
 
 export function ToolGroupSection({ group }: { group: ToolGroup }): ReactElement {
-  const { width, fontScale } = useWindowLayout();
+  const { width, fontScale, hasLargeText } = useWindowLayout();
   const fittingCount = Math.floor(width / (MIN_TILE_WIDTH * Math.max(1, fontScale)));
   const columnCount = Math.min(MAX_COLUMN_COUNT, Math.max(1, fittingCount));
   const tools = TOOLS.filter((tool) => tool.group === group);
   const guidedChecks = tools.filter((tool) => tool.premiumSteps !== undefined);
   const plainTools = tools.filter((tool) => tool.premiumSteps === undefined);
+  // Even rows whose tiles stretch leave no hole: five tiles in four columns become three and two.
+  const rowCount = Math.ceil(plainTools.length / columnCount);
+  const rows = splitIntoChunks(plainTools, Math.ceil(plainTools.length / rowCount));
   return (
     <Section title={GROUP_TITLES[group]}>
       {guidedChecks.map((tool) => (
         <GuidedCheckTile key={tool.id} tool={tool} />
       ))}
-      <View style={styles.grid}>
-        {plainTools.map((tool) => (
-          <View key={tool.id} style={styles.cell(columnCount)}>
-            <ToolTile tool={tool} />
-          </View>
-        ))}
-      </View>
+      {rows.map((row, rowIndex) => (
+        <Row key={rowIndex} align="stretch">
+          {row.map((tool) => (
+            <ToolTile key={tool.id} tool={tool} isHorizontal={row.length === 1 && !hasLargeText} />
+          ))}
+        </Row>
+      ))}
     </Section>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -theme.space.xs },
-  cell: (columnCount: number) => ({
-    width: `${Math.floor(10000 / columnCount) / 100}%`,
-    padding: theme.space.xs,
-  }),
   tile: {
-    flexGrow: 1,
-    alignItems: 'flex-start',
-    gap: theme.space.sm,
+    flex: 1,
+    gap: theme.space.md,
     padding: theme.space.lg,
+    paddingRight: theme.space.sm,
     borderRadius: theme.radius.card,
     backgroundColor: theme.colors.surface,
   },
-  tileText: { flexGrow: 1 },
+  horizontalTile: { flexDirection: 'row' },
+  tileBody: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    gap: theme.space.sm,
+  },
   guidedTile: {
     padding: theme.space.lg,
     borderRadius: theme.radius.card,
-    backgroundColor: theme.colors.accent,
+    backgroundColor: theme.colors.hero,
   },
 }));

@@ -4,6 +4,7 @@ import { IconCircle } from '../../ui/icon';
 import { Column } from '../../ui/layout';
 import { OptionCard } from '../../ui/option-card';
 import { Text } from '../../ui/text';
+import { useWindowLayout } from '../../ui/use-window-layout';
 import { GOAL_DETAILS } from '../goals';
 
 interface GoalPickerProps {
@@ -12,6 +13,7 @@ interface GoalPickerProps {
 }
 
 export function GoalPicker({ goals, onChange }: GoalPickerProps): ReactElement {
+  const { hasLargeText } = useWindowLayout();
   return (
     <Column gap="sm" role="group" aria-label="Goals">
       {GOALS.map((goal) => {
@@ -28,7 +30,7 @@ export function GoalPicker({ goals, onChange }: GoalPickerProps): ReactElement {
               onChange(isSelected ? goals.filter((other) => other !== goal) : [...goals, goal])
             }
           >
-            <IconCircle icon={icon} />
+            {!hasLargeText && <IconCircle icon={icon} />}
             <Column gap="none" isFlexible>
               <Text variant="strong">{title}</Text>
               <Text variant="caption" color="muted">

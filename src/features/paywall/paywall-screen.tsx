@@ -1,19 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactElement } from 'react';
-import { findTool, TOOLS } from '../../tools/registry';
-import { Badge } from '../../ui/badge';
+import { findTool } from '../../tools/registry';
 import { Banner } from '../../ui/banner';
-import { Card } from '../../ui/card';
-import { Row } from '../../ui/layout';
 import { Spinner } from '../../ui/progress';
 import { ScrollColumn } from '../../ui/screen';
-import { Text } from '../../ui/text';
 import { leaveScreen } from '../navigation';
 import { StackScreen } from '../shell/stack-screen';
 import { useApp } from '../use-app';
 import { useAsyncValue } from '../use-async-value';
 import { PlanPicker } from './plan-picker';
+import { PremiumHero } from './premium-hero';
 import { StoreLinks } from './store-links';
 
 function Plans(): ReactElement {
@@ -47,19 +44,7 @@ export const PaywallScreen = observer(function PaywallScreen() {
   return (
     <StackScreen title="Premium">
       <ScrollColumn maxWidth={520}>
-        <Card>
-          <Text variant="display">Every tool, without limits</Text>
-          <Text color="muted">
-            {lockedTool
-              ? `You have used today’s free run of ${lockedTool.title}. It comes back at midnight, or Premium lifts the limit on all of these:`
-              : 'Each of these is free once a day. Premium lifts the limit on all of them:'}
-          </Text>
-          <Row isWrapping>
-            {TOOLS.filter((tool) => tool.isPremium).map((tool) => (
-              <Badge key={tool.id} label={tool.title} icon={tool.icon} tone="accent" />
-            ))}
-          </Row>
-        </Card>
+        <PremiumHero lockedTool={lockedTool} />
         <Plans />
         <StoreLinks />
       </ScrollColumn>

@@ -49,7 +49,7 @@ export const ChangesCard = observer(function ChangesCard({
       </Column>
       {changes.slice(0, shownCount).map((change, index) => (
         <Row key={index} align="flex-start">
-          <Icon icon={CHANGE_ICONS[change.kind]} color="muted" />
+          <Icon isInline icon={CHANGE_ICONS[change.kind]} color="muted" />
           <Text>{change.text}</Text>
         </Row>
       ))}

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import type { HistoryEntry } from '../../runs/history-entry';
 import { RUN_STATUS_LABELS } from '../../runs/run-status';
@@ -13,6 +13,7 @@ import { ChangesCard } from './changes-card';
 import { ExportActions } from './export-actions';
 import { ResultBody } from './result-body';
 import { SummaryCard } from './summary-card';
+import { useDeferredEntry } from './use-deferred-entry';
 
 interface EntryResultProps {
   tool: AnyTool;
@@ -27,8 +28,7 @@ export function EntryResult({ tool, ui, entry, isStored }: EntryResultProps): Re
   const isRunning = status === 'running';
   const isFailureTheSummary = failure?.message === summary.text;
   const progress = isRunning && entry.result ? (tool.getProgress?.(entry.result) ?? null) : null;
-  // A large result renders at low priority, so that Stop stays responsive.
-  const bodyEntry = useDeferredValue(entry);
+  const bodyEntry = useDeferredEntry(entry);
   const facts = [RUN_STATUS_LABELS[status]];
   if (!isRunning) facts.push(formatDuration(entry.durationMs));
   if (isStored) facts.push(formatDateTime(entry.startedAt));

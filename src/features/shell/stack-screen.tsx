@@ -2,8 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { IconButton } from '../../ui/button';
 import { Row } from '../../ui/layout';
-import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
+import { BarTitle, Screen } from '../../ui/screen';
 import { leaveScreen } from '../navigation';
 
 /** A screen above the tabs. It draws its own title bar, because the system's does not scale text. */
@@ -15,12 +14,10 @@ export function StackScreen({
   children: ReactNode;
 }): ReactElement {
   return (
-    <Screen>
+    <Screen onAccessibilityEscape={leaveScreen}>
       <Row gap="md" style={styles.titleBar}>
         <IconButton label="Back" icon="arrow-left" variant="secondary" onPress={leaveScreen} />
-        <Text variant="title" role="heading">
-          {title}
-        </Text>
+        <BarTitle title={title} level={1} />
       </Row>
       {children}
     </Screen>

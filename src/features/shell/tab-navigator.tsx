@@ -1,6 +1,6 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '../../ui/icon';
 import type { IconName } from '../../ui/icon-set';
@@ -9,6 +9,11 @@ import { Touchable } from '../../ui/touchable';
 
 /** Four labels fit a phone's width up to this scale. iOS enlarges one further on a long press. */
 const MAX_LABEL_SCALE = 1.2;
+
+/** VoiceOver has no tab trait. It reads the buttons in a tab bar as "tab, 1 of 4". */
+const TAB_LIST_PROPS: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TABS: { name: string; title: string; icon: IconName }[] = [
   { name: 'index', title: 'Home', icon: 'house' },
@@ -20,7 +25,7 @@ const TABS: { name: string; title: string; icon: IconName }[] = [
 function TabBar({ state, navigateToTab }: BottomTabBarProps): ReactElement {
   return (
     <View role="navigation" style={styles.bar}>
-      <View role="tablist" style={styles.tabs}>
+      <View {...TAB_LIST_PROPS} collapsable={false} style={styles.tabs}>
         {TABS.map(({ name, title, icon }) => {
           const route = state.routes.find((candidate) => candidate.name === name);
           const isSelected = route === state.routes[state.index];
@@ -28,7 +33,7 @@ function TabBar({ state, navigateToTab }: BottomTabBarProps): ReactElement {
           return (
             <Touchable
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               label={title}
               aria-selected={isSelected}
               accessibilityShowsLargeContentViewer

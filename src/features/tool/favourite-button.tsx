@@ -41,8 +41,8 @@ export const FavouriteButton = observer(function FavouriteButton({
 
 const styles = StyleSheet.create((theme) => ({
   button: {
-    width: 52,
-    height: 52,
+    width: theme.largeTouchTarget,
+    height: theme.largeTouchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: theme.radius.pill,

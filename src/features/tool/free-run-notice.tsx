@@ -2,9 +2,8 @@ import { observer } from 'mobx-react-lite';
 import type { AnyTool } from '../../runs/tool';
 import { formatList } from '../../text/strings';
 import { findTool } from '../../tools/registry';
-import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { Footnote } from '../../ui/text';
 import { useApp } from '../use-app';
 import { FreeRunBadge, getFreeRunState } from './free-run-badge';
 
@@ -34,12 +33,5 @@ export const FreeRunNotice = observer(function FreeRunNotice({ tool }: { tool: A
     sentences.push(
       `Already used today, so the next check goes without: ${formatToolTitles(usedUpSteps)}.`,
     );
-  return (
-    <Row align="flex-start">
-      <Icon icon="lock" color="muted" size={16} />
-      <Text variant="caption" color="muted">
-        {sentences.join(' ')}
-      </Text>
-    </Row>
-  );
+  return <Footnote>{sentences.join(' ')}</Footnote>;
 });

@@ -1,26 +1,19 @@
 import { observer } from 'mobx-react-lite';
-import type { FieldBinding, ToolUi } from '../../runs/tool-ui';
+import type { ComponentType } from 'react';
+import type { FieldBinding, FormProps } from '../../runs/tool-ui';
 import type { ToolSession } from '../../stores/tool-session';
-import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { ConfirmSheet } from '../../ui/confirm-sheet';
-import { Column, Row } from '../../ui/layout';
 import { useToolServices } from '../result/use-tool-ui';
-import { BlockerBanner } from './blocker-banner';
-import { FavouriteButton } from './favourite-button';
-import { FreeRunNotice } from './free-run-notice';
-import { useRunControl } from './use-run-control';
 
-export const ToolForm = observer(function ToolForm({
-  session,
-  ui,
-}: {
+interface ToolFormProps {
   session: ToolSession;
-  ui: ToolUi<object>;
-}) {
+  Form: ComponentType<FormProps>;
+  onSubmit: () => void;
+}
+
+export const ToolForm = observer(function ToolForm({ session, Form, onSubmit }: ToolFormProps) {
   const services = useToolServices();
-  const { blocker, canRun, prompt, dismissPrompt, toggleRun } = useRunControl(session);
-  const { tool, values, typedValues, input, isRunning } = session;
+  const { values, typedValues, input, isRunning } = session;
 
   function bindField(name: string): FieldBinding {
     const value = values[name] ?? '';
@@ -32,37 +25,19 @@ export const ToolForm = observer(function ToolForm({
       note: input.ok ? input.notes?.[name] : undefined,
       isDisabled: isRunning,
       onChange: (nextValue) => session.setValues({ [name]: nextValue }),
-      onSubmit: toggleRun,
+      onSubmit,
     };
   }
 
   return (
-    <Column>
-      {blocker && <BlockerBanner blocker={blocker} />}
-      <Card>
-        {ui.Form && (
-          <ui.Form
-            values={values}
-            setValues={(changes) => session.setValues(changes)}
-            bindField={bindField}
-            isRunning={isRunning}
-            services={services}
-          />
-        )}
-        <Row>
-          <Column isFlexible>
-            <Button
-              label={isRunning ? 'Stop' : (tool.runLabel ?? 'Run')}
-              icon={isRunning ? 'square' : 'play'}
-              isDisabled={!isRunning && !canRun}
-              onPress={toggleRun}
-            />
-          </Column>
-          <FavouriteButton session={session} />
-        </Row>
-        <FreeRunNotice tool={tool} />
-      </Card>
-      {prompt && <ConfirmSheet {...prompt} isOpen onClose={dismissPrompt} />}
-    </Column>
+    <Card>
+      <Form
+        values={values}
+        setValues={(changes) => session.setValues(changes)}
+        bindField={bindField}
+        isRunning={isRunning}
+        services={services}
+      />
+    </Card>
   );
 });

@@ -3,22 +3,18 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { listFieldNames } from '../../runs/start-run';
 import type { AnyTool } from '../../runs/tool';
 import { findTool } from '../../tools/registry';
-import { ResultLayout } from '../../ui/result-layout';
-import { useWindowLayout } from '../../ui/use-window-layout';
 import { useToolUi } from '../result/use-tool-ui';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { StackScreen } from '../shell/stack-screen';
 import { useApp } from '../use-app';
 import { pickLinkValues } from './link-values';
-import { SessionResult } from './session-result';
-import { ToolForm } from './tool-form';
+import { ToolLayout } from './tool-layout';
 
 function ToolContent({ tool }: { tool: AnyTool }): ReactElement | null {
   const app = useApp();
   const session = app.getSession(tool);
   const query = useLocalSearchParams();
   const ui = useToolUi(tool);
-  const { width } = useWindowLayout();
 
   // A link may fill in the form. It never starts a run.
   const prefillFromLink = useEffectEvent(() => {
@@ -31,12 +27,7 @@ function ToolContent({ tool }: { tool: AnyTool }): ReactElement | null {
   const queryKey = JSON.stringify(query);
   useEffect(() => prefillFromLink(), [queryKey]);
 
-  if (!ui) return null;
-  return (
-    <ResultLayout width={width} form={<ToolForm session={session} ui={ui} />}>
-      <SessionResult session={session} ui={ui} />
-    </ResultLayout>
-  );
+  return ui && <ToolLayout session={session} ui={ui} />;
 }
 
 export function ToolScreen(): ReactElement {

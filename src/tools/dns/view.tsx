@@ -4,15 +4,12 @@ import { isSameName } from '../../net/dns/name';
 import { formatTtl } from '../../net/dns/ttl';
 import { formatHostBothWays } from '../../net/host';
 import type { ResultViewProps } from '../../runs/tool-ui';
-import { formatMs } from '../../text/numbers';
-import { rateLatency } from '../../text/tone';
-import { Badge } from '../../ui/badge';
 import { RowCard, Section } from '../../ui/card';
 import { Disclosure } from '../../ui/disclosure';
 import { Row } from '../../ui/layout';
 import { ResultPage } from '../../ui/result-parts';
-import { Text } from '../../ui/text';
-import { CopyTouchable, HostTouchable, ValueRow } from '../../ui/values';
+import { Footnote, Text } from '../../ui/text';
+import { CopyTouchable, HostTouchable, LatencyRow, ValueRow } from '../../ui/values';
 import { TYPE_DESCRIPTIONS } from './query-types';
 import { describeEmptyTypes, describeQuery, describeServer, describeStatus } from './report';
 import {
@@ -54,19 +51,10 @@ export function DnsView({ result }: ResultViewProps<DnsResult>): ReactElement {
   const recordTypes = [...new Set(records.map((record) => record.type))];
   const emptyTypes = listEmptyTypes(result);
   const elapsedMs = getElapsedMs(result);
-  const rating = rateLatency(elapsedMs);
   return (
     <ResultPage>
       {recordTypes.map((type) => (
-        <Section
-          key={type}
-          title={type}
-          accessory={
-            <Text variant="caption" color="muted">
-              {TYPE_DESCRIPTIONS[type]}
-            </Text>
-          }
-        >
+        <Section key={type} title={type} caption={TYPE_DESCRIPTIONS[type]}>
           <RowCard>
             {records
               .filter((record) => record.type === type)
@@ -77,20 +65,13 @@ export function DnsView({ result }: ResultViewProps<DnsResult>): ReactElement {
         </Section>
       ))}
       {records.length > 0 && emptyTypes.length > 0 && (
-        <Text variant="caption" color="muted" isCentered>
-          {describeEmptyTypes(emptyTypes)}
-        </Text>
+        <Footnote>{describeEmptyTypes(emptyTypes)}</Footnote>
       )}
       <RowCard>
         <ValueRow label="Asked for" kind="mono" value={formatHostBothWays(result.name)} />
         <ValueRow label="Status" kind="mono" value={describeStatus(result)} />
-        <ValueRow label="Server" kind="mono" value={describeServer(result)} />
-        <ValueRow
-          label="Time"
-          value={formatMs(elapsedMs)}
-          accessory={<Badge {...rating} />}
-          accessoryLabel={rating.label}
-        />
+        <ValueRow label="Server" value={describeServer(result)} />
+        <LatencyRow label="Time" latencyMs={elapsedMs} />
         <Disclosure title="Each query">
           {result.queries.map((query) => (
             <ValueRow

@@ -19,7 +19,7 @@ export const healthTool: Tool<HealthParams, HealthEvent, HealthResult> = {
   title: 'Is this server healthy?',
   tagline: 'DNS, certificate, page and domain',
   description:
-    'Checks a name’s DNS and domain expiry, then the connection, certificate and web page on each of its addresses.',
+    'Check a name’s DNS and domain expiry, then the connection, certificate and web page on each of its addresses.',
   icon: 'heart-pulse',
   group: 'inspect',
   isPremium: false,

@@ -2,7 +2,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import type { ResultViewProps } from '../../runs/tool-ui';
 import type { Tone } from '../../text/tone';
 import { RowCard, Section } from '../../ui/card';
-import { Icon, TONE_ICONS } from '../../ui/icon';
+import { TONE_ICONS } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { DetailPane, ResultPage } from '../../ui/result-parts';
 import { Text } from '../../ui/text';
@@ -31,7 +31,7 @@ function FindingRow({ finding, isSelected, onSelect }: FindingRowProps): ReactEl
       icon={TONE_ICONS[tone]}
       iconTone={tone}
       accessibilityLabel={[TONE_LABELS[tone], title, ip, advice].filter(Boolean).join(', ')}
-      trailing={evidence && <Icon icon="chevron-right" color="muted" />}
+      hasChevron={evidence !== null}
       isSelected={isSelected}
       onPress={evidence ? onSelect : undefined}
     >

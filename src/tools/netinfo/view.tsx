@@ -12,14 +12,7 @@ import { listLinks, type GatewayPing, type NetinfoResult } from './result';
 
 function GatewayPingRow({ ping }: { ping: GatewayPing }): ReactElement {
   const rating = ping.rttMs === null ? undefined : rateLatency(ping.rttMs);
-  return (
-    <ValueRow
-      label="Ping to gateway"
-      value={describeGatewayPing(ping)}
-      accessory={rating && <Badge {...rating} />}
-      accessoryLabel={rating?.label}
-    />
-  );
+  return <ValueRow label="Ping to gateway" value={describeGatewayPing(ping)} rating={rating} />;
 }
 
 interface LinkSectionProps {

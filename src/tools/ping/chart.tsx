@@ -1,22 +1,19 @@
-import { use, useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { use, useMemo, type ReactElement } from 'react';
 import Svg, { Line, Path } from 'react-native-svg';
-import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { useUnistyles } from 'react-native-unistyles';
 import {
   LineChart,
   LineChartDimensionsContext,
   type LineChartProps,
 } from 'react-native-wagmi-charts';
 import { formatCount } from '../../text/numbers';
+import { ChartFrame, getPlotY, PLOT_GUTTER, PLOT_HEIGHT } from '../../ui/chart-frame';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { createChartModel, describeChart, type ChartModel, type ChartPoint } from './chart-model';
 import type { PingSample } from './result';
 
-const PLOT_HEIGHT = 160;
-/** Half the height of an axis label, so that the outer grid lines meet the labels' centers. */
-const PLOT_GUTTER = 9;
 /** wagmi-charts reserves this much of its height for cursor labels, which this chart lacks. */
 const CURSOR_LABEL_HEIGHT = 40;
 const BASELINE_Y = PLOT_HEIGHT - PLOT_GUTTER;
@@ -46,12 +43,28 @@ interface LayerProps {
   width: number;
 }
 
-/** The grid, and a tinted column with a cross for each lost sample. */
+/** An SVG path of the area under the line: one trapezoid for each two connected points. */
+function createAreaPath(
+  { points, axisLimitMs }: ChartModel,
+  getX: (seq: number) => number,
+): string {
+  const formatPoint = ({ seq, rttMs }: ChartPoint): string =>
+    `${getX(seq)},${getPlotY(rttMs, axisLimitMs)}`;
+  const trapezoids = points.map((point, index) => {
+    const previous = points[index - 1];
+    if (!previous || !point.isConnected) return '';
+    return `M${formatPoint(previous)}L${formatPoint(point)}V${BASELINE_Y}H${getX(previous.seq)}Z`;
+  });
+  return trapezoids.join('');
+}
+
+/** The area under the line, and a tinted column with a cross for each lost sample. */
 function BackgroundLayer({ model, width }: LayerProps): ReactElement {
   const { colors } = useUnistyles().theme;
   const [minSeq, maxSeq] = model.seqDomain;
   const slotWidth = width / (maxSeq - minSeq);
-  const lostXs = model.lostSeqs.map((seq) => (seq - minSeq) * slotWidth);
+  const getX = (seq: number): number => (seq - minSeq) * slotWidth;
+  const lostXs = model.lostSeqs.map(getX);
   const columns = lostXs.map((x) => `M${x},${PLOT_GUTTER}V${BASELINE_Y}`);
   const crosses = lostXs.map((x) => {
     const [left, right] = [x - CROSS_RADIUS, x + CROSS_RADIUS];
@@ -61,9 +74,7 @@ function BackgroundLayer({ model, width }: LayerProps): ReactElement {
   return (
     <Svg width={width} height={PLOT_HEIGHT}>
       <Path d={columns.join('')} stroke={colors.badSoft} strokeWidth={slotWidth} />
-      {[PLOT_GUTTER, PLOT_HEIGHT / 2, BASELINE_Y].map((y) => (
-        <Line key={y} x1={0} x2={width} y1={y} y2={y} stroke={colors.border} />
-      ))}
+      <Path d={createAreaPath(model, getX)} fill={colors.accent} fillOpacity={0.12} />
       <Path d={crosses.join('')} stroke={colors.bad} strokeWidth={1.5} strokeLinecap="round" />
     </Svg>
   );
@@ -111,21 +122,19 @@ function LineLayer({ model, width }: LayerProps): ReactElement {
 }
 
 export function PingChart({ samples }: { samples: PingSample[] }): ReactElement {
-  const [width, setWidth] = useState(0);
   const model = useMemo(() => createChartModel(samples), [samples]);
   return (
     <Column gap="sm" accessible role="img" aria-label={describeChart(samples)}>
-      <Row align="stretch">
-        <View style={styles.axis}>
-          {[model.axisLimitMs, model.axisLimitMs / 2, 0].map((valueMs) => (
-            <Text key={valueMs} variant="caption" color="muted">{`${valueMs} ms`}</Text>
-          ))}
-        </View>
-        <View style={styles.plot} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
-          {width > 0 && <BackgroundLayer model={model} width={width} />}
-          {width > 0 && model.points.length > 0 && <LineLayer model={model} width={width} />}
-        </View>
-      </Row>
+      <ChartFrame
+        axisLimit={model.axisLimitMs}
+        unit="ms"
+        renderPlot={(width) => (
+          <>
+            <BackgroundLayer model={model} width={width} />
+            {model.points.length > 0 && <LineLayer model={model} width={width} />}
+          </>
+        )}
+      />
       <Row justify="space-between" isWrapping>
         <Text variant="caption" color="muted">{`Last ${formatCount(samples.length, 'ping')}`}</Text>
         {model.lostSeqs.length > 0 && (
@@ -138,8 +147,3 @@ export function PingChart({ samples }: { samples: PingSample[] }): ReactElement 
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  axis: { alignItems: 'flex-end', justifyContent: 'space-between' },
-  plot: { flex: 1, height: PLOT_HEIGHT, overflow: 'hidden' },
-});

@@ -16,7 +16,7 @@ export const pingTool: Tool<PingParams, PingEvent, PingResult> = {
   id: 'ping',
   title: 'Ping',
   tagline: 'Watch delay and loss live',
-  description: 'Measures how quickly and how reliably a host answers, and charts it as it goes.',
+  description: 'See how quickly and how reliably a host answers, on a live chart.',
   icon: 'activity',
   group: 'diagnose',
   isPremium: false,

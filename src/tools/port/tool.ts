@@ -17,7 +17,7 @@ export const portTool: Tool<PortParams, PortEvent, PortResult> = {
   title: 'Port scan',
   tagline: 'See which ports are open',
   description:
-    'Checks which TCP ports on a host accept connections. Scan only hosts that you own or are authorised to test.',
+    'Check which TCP ports on a host accept connections. Scan only hosts that you own or are authorised to test.',
   icon: 'door-open',
   group: 'discover',
   isPremium: true,

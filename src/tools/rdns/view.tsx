@@ -4,15 +4,14 @@ import { formatAnsweringServer } from '../../net/dns/server-choice';
 import { formatTtl } from '../../net/dns/ttl';
 import { formatHostBothWays } from '../../net/host';
 import type { ResultViewProps } from '../../runs/tool-ui';
-import { formatCount, formatMs } from '../../text/numbers';
+import { formatCount } from '../../text/numbers';
 import { formatList } from '../../text/strings';
-import { rateLatency } from '../../text/tone';
 import { Badge } from '../../ui/badge';
 import { RowCard } from '../../ui/card';
 import { Row } from '../../ui/layout';
 import { ResultPage } from '../../ui/result-parts';
-import { Text } from '../../ui/text';
-import { HostTouchable, ValueRow } from '../../ui/values';
+import { Footnote, Text } from '../../ui/text';
+import { HostTouchable, LatencyRow, ValueRow } from '../../ui/values';
 import { FORWARD_CHECK_TEXT } from './report';
 import type { RdnsResult, ReverseName } from './result';
 
@@ -40,7 +39,6 @@ function NameRow({ name, isRunning }: { name: ReverseName; isRunning: boolean })
 export function RdnsView({ result, status }: ResultViewProps<RdnsResult>): ReactElement {
   const { names, response, reverseName, serverLabel } = result;
   const omittedNameCount = response?.omittedNameCount ?? 0;
-  const rating = rateLatency(response?.elapsedMs ?? null);
   return (
     <ResultPage>
       {names.length > 0 && (
@@ -51,25 +49,14 @@ export function RdnsView({ result, status }: ResultViewProps<RdnsResult>): React
         </RowCard>
       )}
       {omittedNameCount > 0 && (
-        <Text variant="caption" color="muted" isCentered>
-          {`${formatCount(omittedNameCount, 'more record')} cannot be shown`}
-        </Text>
+        <Footnote>{`${formatCount(omittedNameCount, 'more record')} cannot be shown`}</Footnote>
       )}
       {response && (
         <RowCard>
           <ValueRow label="Asked for" kind="mono" value={reverseName} />
           <ValueRow label="Status" kind="mono" value={response.status} />
-          <ValueRow
-            label="Server"
-            kind="mono"
-            value={formatAnsweringServer(serverLabel, response.server)}
-          />
-          <ValueRow
-            label="Time"
-            value={formatMs(response.elapsedMs)}
-            accessory={<Badge {...rating} />}
-            accessoryLabel={rating.label}
-          />
+          <ValueRow label="Server" value={formatAnsweringServer(serverLabel, response.server)} />
+          <LatencyRow label="Time" latencyMs={response.elapsedMs} />
         </RowCard>
       )}
     </ResultPage>

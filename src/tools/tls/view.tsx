@@ -8,7 +8,6 @@ import { Disclosure } from '../../ui/disclosure';
 import { TONE_ICONS } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { ResultPage } from '../../ui/result-parts';
-import { Text } from '../../ui/text';
 import { CodeBlock, ValueRow } from '../../ui/values';
 import { CertificateCard } from './certificate-card';
 import { describeNegotiation, VERDICT_TOPICS } from './labels';
@@ -67,12 +66,8 @@ export function TlsView({ result }: ResultViewProps<TlsResult>): ReactElement | 
       ))}
       <Section
         title="Chain as sent"
-        accessory={
-          <Text variant="caption" color="muted">
-            {chain.length < sentCertificateCount
-              ? `First ${chain.length} of ${countText}`
-              : countText}
-          </Text>
+        caption={
+          chain.length < sentCertificateCount ? `First ${chain.length} of ${countText}` : countText
         }
       >
         {chain.map((certificate, index) => (

@@ -14,7 +14,7 @@ export const traceTool: Tool<TraceParams, TraceEvent, TraceResult> = {
   id: 'trace',
   title: 'Traceroute',
   tagline: 'Follow the path to a host',
-  description: 'Lists each router between you and a host, and how long it takes to answer.',
+  description: 'See each router between you and a host, and how long it takes to answer.',
   icon: 'route',
   group: 'diagnose',
   isPremium: true,

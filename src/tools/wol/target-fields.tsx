@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import type { FormProps } from '../../runs/tool-ui';
-import { Row } from '../../ui/layout';
+import { FieldRow } from '../../ui/field';
 import { TextField } from '../../ui/text-field';
 import { DEFAULT_PORT, getDefaultBroadcastIp, MAX_NAME_LENGTH } from './input';
 
@@ -28,29 +26,20 @@ export function TargetFields({ bindField, services }: FormProps): ReactElement {
         placeholder="To see when it wakes"
         {...bindField('deviceIp')}
       />
-      <Row align="flex-start" isWrapping>
-        <View style={styles.broadcastField}>
-          <TextField
-            kind="address"
-            label="Broadcast address"
-            placeholder={getDefaultBroadcastIp(services.network)}
-            {...bindField('broadcastIp')}
-          />
-        </View>
-        <View style={styles.portField}>
-          <TextField
-            kind="integer"
-            label="Port"
-            placeholder={String(DEFAULT_PORT)}
-            {...bindField('port')}
-          />
-        </View>
-      </Row>
+      <FieldRow minWidths={[176, 80]}>
+        <TextField
+          kind="address"
+          label="Broadcast address"
+          placeholder={getDefaultBroadcastIp(services.network)}
+          {...bindField('broadcastIp')}
+        />
+        <TextField
+          kind="integer"
+          label="Port"
+          placeholder={String(DEFAULT_PORT)}
+          {...bindField('port')}
+        />
+      </FieldRow>
     </>
   );
 }
-
-const styles = StyleSheet.create((_theme, runtime) => ({
-  broadcastField: { flexBasis: 176 * runtime.fontScale, flexGrow: 3, flexShrink: 1 },
-  portField: { flexBasis: 80 * runtime.fontScale, flexGrow: 1 },
-}));

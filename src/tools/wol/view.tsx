@@ -4,7 +4,7 @@ import type { ResultViewProps } from '../../runs/tool-ui';
 import { Banner } from '../../ui/banner';
 import { RowCard } from '../../ui/card';
 import { ResultPage } from '../../ui/result-parts';
-import { Text } from '../../ui/text';
+import { Footnote } from '../../ui/text';
 import { ValueRow } from '../../ui/values';
 import type { WolResult } from './result';
 
@@ -25,9 +25,9 @@ export function WolView({ result }: ResultViewProps<WolResult>): ReactElement {
         {deviceIp !== null && <ValueRow label="Watched at" kind="host" value={deviceIp} />}
       </RowCard>
       {deviceIp === null && (
-        <Text variant="caption" color="muted" isCentered>
+        <Footnote>
           Devices do not reply to this packet. Add the device’s IP address to see when it wakes.
-        </Text>
+        </Footnote>
       )}
     </ResultPage>
   );

@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import swift from '@ast-grep/lang-swift';
 import { parse, registerDynamicLanguage, type SgNode } from '@ast-grep/napi';
 import { describe, expect, test } from 'vitest';
-import { listFiles, PROJECT_ROOT, readText, runCommand } from './support/commands';
+import { listFiles, PROJECT_ROOT, readText, runCommand, runJvmTool } from './support/commands';
 
 registerDynamicLanguage({ swift });
 
@@ -24,6 +24,9 @@ async function resolveModules(platform: string): Promise<unknown[]> {
   return (JSON.parse(stdout) as { modules: unknown[] }).modules;
 }
 
+const APPLE_MODULES = await resolveModules('apple');
+const ANDROID_MODULES = await resolveModules('android');
+
 describe('Swift', () => {
   test.each(listFiles('{modules/*/ios,targets/*}/*.swift'))('%s parses', (path) => {
     expect(findSwiftErrors(readText(path))).toEqual([]);
@@ -40,7 +43,7 @@ describe('Swift', () => {
 test('ktlint accepts every Kotlin file', async () => {
   const paths = listFiles('{modules/*/android/src,test/native}/**/*.kt');
 
-  const { stdout } = await runCommand('ktlint', ['--log-level=error', ...paths]);
+  const { stdout } = await runJvmTool('ktlint', ['--log-level=error', ...paths]);
 
   expect(stdout).toBe('');
 });
@@ -49,8 +52,8 @@ describe.each([
   { name: 'NetProbe', packageName: 'net-probe', namespace: 'expo.modules.netprobe' },
   { name: 'PhoneServices', packageName: 'phone-services', namespace: 'expo.modules.phoneservices' },
 ])('autolinking of $name', ({ name, packageName, namespace }) => {
-  test('finds the pod and its Swift class', async () => {
-    expect(await resolveModules('apple')).toContainEqual(
+  test('finds the pod and its Swift class', () => {
+    expect(APPLE_MODULES).toContainEqual(
       expect.objectContaining({
         packageName,
         pods: [expect.objectContaining({ podName: name })],
@@ -59,10 +62,10 @@ describe.each([
     );
   });
 
-  test('finds the Gradle project and its Kotlin class', async () => {
+  test('finds the Gradle project and its Kotlin class', () => {
     const modules = [expect.objectContaining({ classifier: `${namespace}.${name}Module` })];
 
-    expect(await resolveModules('android')).toContainEqual(
+    expect(ANDROID_MODULES).toContainEqual(
       expect.objectContaining({ packageName, projects: [expect.objectContaining({ modules })] }),
     );
   });

@@ -3,7 +3,7 @@ import { EventEmitter, once } from 'node:events';
 import { delimiter, join } from 'node:path';
 import { createInterface } from 'node:readline';
 import type { RawNetProbeModule } from '../../../modules/net-probe/src/raw-module';
-import { listFiles, runCommand } from '../support/commands';
+import { listFiles, runCommand, runJvmTool } from '../support/commands';
 
 export interface JvmShell {
   raw: RawNetProbeModule;
@@ -35,7 +35,7 @@ async function buildJniLibrary(outputDirectory: string): Promise<void> {
 export async function buildJvmShell(outputDirectory: string): Promise<void> {
   const sources = listFiles('{modules/net-probe/android/src/**/jdk,test/native/jvm}/*.kt');
   const jarPath = join(outputDirectory, 'shell.jar');
-  await runCommand('kotlinc', [...sources, '-Werror', '-include-runtime', '-d', jarPath]);
+  await runJvmTool('kotlinc', [...sources, '-Werror', '-include-runtime', '-d', jarPath]);
   await buildJniLibrary(outputDirectory);
 }
 

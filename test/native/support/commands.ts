@@ -29,6 +29,11 @@ export function runCommand(
   });
 }
 
+/** Turns off the optimizing JIT compiler, which costs a short-lived JVM more than it saves. */
+export function runJvmTool(command: string, args: string[]): Promise<{ stdout: string }> {
+  return runCommand(command, args, { env: { JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1' } });
+}
+
 /** Runs Expo's CLI offline, without the developer's build settings or vitest's NODE_ENV. */
 export function runExpo(args: string[], options: CommandOptions = {}): Promise<{ stdout: string }> {
   const env = {

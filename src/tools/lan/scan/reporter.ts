@@ -7,12 +7,23 @@ import type { Scan } from './scan';
 /** Once the estimate has run out, the progress bar slows down instead of reaching the end. */
 const MIN_REMAINING_MS = 500;
 
+/** Every event costs a redraw, so one that changes nothing is dropped. */
+function hasChanges(event: LanEvent, lastEvent: LanEvent | null): boolean {
+  return (
+    event.updatedDevices.length + event.removedIps.length > 0 ||
+    event.progress !== lastEvent?.progress ||
+    event.proxiedAddressCount !== lastEvent.proxiedAddressCount ||
+    event.canFindSilentDevices !== lastEvent.canFindSilentDevices
+  );
+}
+
 /** Turns changes in the device table into events. */
 export class ScanReporter {
   canFindSilentDevices = false;
   private readonly scan: Scan;
   private readonly emit: (event: LanEvent) => void;
   private readonly vendorsByMac = new Map<string, string | null>();
+  private lastEvent: LanEvent | null = null;
   private progress = 0;
   private reportedAtMs = performance.now();
   private expectedEndMs = performance.now();
@@ -30,17 +41,19 @@ export class ScanReporter {
     this.progress = 1;
   }
 
-  /** Emits one event, and returns the addresses that it lists for the first time. */
+  /** Emits at most one event, and returns the addresses that it lists for the first time. */
   reportChanges(): string[] {
     const { addedIps, updated, removedIps, proxiedAddressCount } = this.scan.devices.takeChanges();
     this.advanceProgress();
-    this.emit({
+    const event: LanEvent = {
       updatedDevices: updated.map((observations) => this.describeWithVendor(observations)),
       removedIps,
       progress: Math.floor(this.progress * 100) / 100,
       proxiedAddressCount,
       canFindSilentDevices: this.canFindSilentDevices,
-    });
+    };
+    if (hasChanges(event, this.lastEvent)) this.emit(event);
+    this.lastEvent = event;
     return addedIps;
   }
 

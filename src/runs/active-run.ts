@@ -1,5 +1,6 @@
 import { chargeFreeRun } from '../db/daily-usage';
 import { buildHistoryInsert, updateHistoryRow } from '../db/history';
+import { sleep } from '../net/abort';
 import type { NetworkState } from '../ports/network';
 import { hasProbeErrorCode } from '../ports/probe-error';
 import { formatLocalDay } from '../text/time';
@@ -14,6 +15,8 @@ import type { AnyTool, RunContext, Summary } from './tool';
 export const REDRAW_INTERVAL_MS = 100;
 /** The most that a run loses when the app is killed. */
 export const CHECKPOINT_INTERVAL_MS = 2000;
+/** A socket can notice that the network is gone this long before the OS reports it. */
+const NETWORK_REPORT_DELAY_MS = 500;
 
 export type RunListener = (entry: HistoryEntry) => void;
 
@@ -116,12 +119,15 @@ export class ActiveRun {
       await this.started.tool.run(this.started.params, context);
       this.resolveEndCause({ status: 'success', failure: null });
     } catch (error) {
+      // If the report arrives, it ends the run with a more exact cause, and aborts this wait.
+      if (isCausedByNoRoute(error)) {
+        await sleep(NETWORK_REPORT_DELAY_MS, signal).catch(() => undefined);
+      }
       this.failWith(error);
     }
   }
 
   private failWith(error: unknown): void {
-    // A socket can notice that the network is gone before the OS reports it.
     const status = hasProbeErrorCode(error, 'no-route') ? 'partial' : 'failed';
     this.resolveEndCause({ status, failure: describeFailure(error) });
   }
@@ -205,6 +211,13 @@ export class ActiveRun {
     }
     return { entry: this.entry, saveError };
   }
+}
+
+function isCausedByNoRoute(error: unknown): boolean {
+  return (
+    hasProbeErrorCode(error, 'no-route') ||
+    (error instanceof Error && isCausedByNoRoute(error.cause))
+  );
 }
 
 function summarizeRun(

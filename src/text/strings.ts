@@ -5,7 +5,9 @@ const UNSAFE_CHARACTERS = /[\u0000-\u001f\u007f-\u009f\u2028-\u202e\u2066-\u2069
 /** Reduces text from the network to one bounded line that is safe to display, share and print. */
 export function sanitizeLine(text: string, maxLength = 255): string {
   const line = text.replace(UNSAFE_CHARACTERS, ' ').trim();
-  return line.length > maxLength ? `${line.slice(0, maxLength - 1)}…` : line;
+  if (line.length <= maxLength) return line;
+  // The cut can fall inside a surrogate pair.
+  return `${line.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '')}…`;
 }
 
 /** Joins as "a, b and c". Hermes has no `Intl.ListFormat`. */

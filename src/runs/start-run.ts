@@ -37,6 +37,13 @@ export function listFieldNames(tool: AnyTool, environment: FormEnvironment): str
   return Object.keys({ target: '', ...tool.getDefaultValues(environment) });
 }
 
+/** Leaves out the fields that have no default: only the `probe` command may set those. */
+export function listFormFieldNames(tool: AnyTool, environment: FormEnvironment): string[] {
+  return Object.entries({ target: '', ...tool.getDefaultValues(environment) })
+    .filter(([, defaultValue]) => defaultValue !== undefined)
+    .map(([name]) => name);
+}
+
 export function parseFormValues(
   tool: AnyTool,
   values: FormValues,

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import * as v from 'valibot';
 import { expect, test } from 'vitest';
-import { listFieldNames, parseFormValues } from '../../src/runs/start-run';
+import { listFormFieldNames, parseFormValues } from '../../src/runs/start-run';
 import { findTool, TOOLS } from '../../src/tools/registry';
 import { parseWhoisInput } from '../../src/tools/whois/input';
 import { whoisRequestSchema } from '../../src/wire/whois';
@@ -31,9 +31,6 @@ const FIELD_SAMPLES: Record<string, string[]> = {
   server: ['192.0.2.53', '@ns.example.com#5353'],
   split: ['/26'],
 };
-
-/** The `probe` command keeps no history, so these may go beyond what a form can repeat. */
-const PROBE_ONLY_FIELDS = ['intervalMs'];
 
 const insertionArbitrary = fc.oneof(
   fc.constantFrom(
@@ -65,9 +62,9 @@ const formArbitrary = fc.oneof(
     const defaults = tool.getDefaultValues(ENVIRONMENT);
     const samples = { ...FIELD_SAMPLES, target: TARGETS_BY_TOOL[tool.id] ?? HOSTS };
     const samplesByField = new Map(Object.entries(samples));
-    const fields = listFieldNames(tool, ENVIRONMENT)
-      .filter((name) => !PROBE_ONLY_FIELDS.includes(name))
-      .map((name) => [name, editText(samplesByField.get(name) ?? [defaults[name] ?? ''])] as const);
+    const fields = listFormFieldNames(tool, ENVIRONMENT).map(
+      (name) => [name, editText(samplesByField.get(name) ?? [defaults[name] ?? ''])] as const,
+    );
     return fc.record({
       toolId: fc.constant(tool.id),
       values: fc.record(Object.fromEntries(fields), { requiredKeys: ['target'] }),

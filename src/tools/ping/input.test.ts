@@ -1,10 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { WIFI_NETWORK } from '../../../test/support/network';
+import { listFormFieldNames } from '../../runs/start-run';
 import { parsePingInput } from './input';
+import { pingTool } from './tool';
 
 const VALUES = { target: 'example.com', intervalSeconds: '1', count: '' };
 
-const ENVIRONMENT = { network: WIFI_NETWORK };
+const ENVIRONMENT = { network: WIFI_NETWORK, pingIntervalMs: 1000 };
 
 describe('parsePingInput', () => {
   it.each([
@@ -43,4 +45,13 @@ describe('parsePingInput', () => {
       errors: { family: 'The host is an IPv4 address. Choose Automatic or IPv4.' },
     });
   });
+});
+
+it('does not let a link set intervalMs, which the form does not show', () => {
+  expect(listFormFieldNames(pingTool, ENVIRONMENT)).toEqual([
+    'target',
+    'family',
+    'intervalSeconds',
+    'count',
+  ]);
 });

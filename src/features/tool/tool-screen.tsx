@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { listFieldNames } from '../../runs/start-run';
+import { listFormFieldNames } from '../../runs/start-run';
 import type { AnyTool } from '../../runs/tool';
 import { findTool } from '../../tools/registry';
 import { useToolUi } from '../result/use-tool-ui';
@@ -20,7 +20,7 @@ function ToolContent({ tool }: { tool: AnyTool }): ReactElement | null {
   const prefillFromLink = useEffectEvent(() => {
     const values = pickLinkValues(
       query,
-      listFieldNames(tool, app.runEnvironment.getFormEnvironment()),
+      listFormFieldNames(tool, app.runEnvironment.getFormEnvironment()),
     );
     if (values) void session.prefill(values);
   });

@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { announceMessage } from './announce-message';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
@@ -19,8 +20,7 @@ export interface FieldProps {
 function FieldError({ message }: { message: string }): ReactElement {
   // iOS has no live regions.
   useEffect(() => {
-    if (Platform.OS === 'ios')
-      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+    if (Platform.OS === 'ios') announceMessage(message);
   }, [message]);
   return (
     <Row gap="xs" align="flex-start" accessible role="alert" aria-live="polite">

@@ -45,11 +45,11 @@ export function ListRow({
   const content = (
     <>
       {icon && !hasLargeText && <IconCircle icon={icon} tone={iconTone} />}
-      {/* Large text needs the width, so only an icon whose tone carries meaning stays. */}
-      {icon && hasLargeText && iconTone !== 'accent' && iconTone !== 'neutral' && (
-        <Icon icon={icon} color={iconTone} size={24} />
-      )}
       <Column gap="none" isFlexible>
+        {/* Large text needs the width, so only an icon whose tone carries meaning stays. */}
+        {icon && hasLargeText && iconTone !== 'accent' && iconTone !== 'neutral' && (
+          <Icon isInline icon={icon} color={iconTone} size={18} />
+        )}
         <Text variant="strong" color={isSelected ? 'accent' : 'text'}>
           {title}
         </Text>

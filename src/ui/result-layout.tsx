@@ -1,10 +1,18 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useMemo,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { CardSegment } from './card';
-import { Column, Row } from './layout';
+import { Row } from './layout';
 import { ResultSlotsContext, type ListSlot } from './result-slots';
+import { useFieldReveal } from './use-field-reveal';
 import { useResultReveal, type RevealedRun } from './use-result-reveal';
 import { TWO_PANE_MIN_WIDTH } from './use-window-layout';
 
@@ -47,14 +55,20 @@ export function ResultLayout({
   const items = list?.items ?? [];
 
   const listRef = useRef<FlashListRef<unknown>>(null);
+  const viewportRef = useRef<ComponentRef<typeof View>>(null);
+  const scrollOffset = useRef(0);
   const [formHeight, setFormHeight] = useState(0);
   const [listHeight, setListHeight] = useState(0);
   const revealProps = useResultReveal({
     listRef,
+    scrollOffset,
     run,
     formHeight: hasFormPane ? 0 : formHeight,
     listHeight,
   });
+  useFieldReveal(viewportRef, (distance) =>
+    listRef.current?.scrollToOffset({ offset: scrollOffset.current + distance, animated: false }),
+  );
 
   return (
     <View style={styles.panes}>
@@ -69,7 +83,11 @@ export function ResultLayout({
         </View>
       )}
       <View style={styles.resultPane}>
-        <Column isFlexible onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}>
+        <View
+          ref={viewportRef}
+          style={styles.viewport}
+          onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}
+        >
           <FlashList
             ref={listRef}
             data={items}
@@ -78,6 +96,9 @@ export function ResultLayout({
             keyboardShouldPersistTaps="handled"
             maintainVisibleContentPosition={{ disabled: true }}
             {...revealProps}
+            onScroll={(event) => {
+              scrollOffset.current = event.nativeEvent.contentOffset.y;
+            }}
             ListHeaderComponent={
               <View style={[styles.column, styles.header]}>
                 {!hasFormPane && form !== undefined && (
@@ -101,7 +122,7 @@ export function ResultLayout({
               </View>
             }
           />
-        </Column>
+        </View>
         {!hasFormPane && (
           <View style={[styles.actionBar, !isAboveTabBar && styles.bottomInset]}>
             <Row style={styles.actions}>{actions}</Row>
@@ -124,6 +145,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
   },
   formScroller: { flexShrink: 1 },
   resultPane: { flex: 1 },
+  viewport: { flex: 1 },
   detailPane: { width: 390, borderLeftWidth: 1, borderLeftColor: theme.colors.border },
   column: {
     alignSelf: 'center',

@@ -5,6 +5,7 @@ import type { Tone } from '../text/tone';
 import { Card } from './card';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useWindowLayout } from './use-window-layout';
 import { useValueActions } from './value-actions';
 
 export interface Stat {
@@ -44,7 +45,8 @@ function StatCell({ stat, columnCount }: { stat: Stat; columnCount: number }): R
 
 /** A card of headline figures. Cells that do not fit their column wrap to the next line. */
 export function StatGrid({ stats }: { stats: Stat[] }): ReactElement {
-  const columnCount = stats.length === 2 || stats.length === 4 ? 2 : 3;
+  const { hasLargeText } = useWindowLayout();
+  const columnCount = hasLargeText || stats.length === 2 || stats.length === 4 ? 2 : 3;
   return (
     <Card>
       <View style={styles.grid}>

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { StyleSheet } from 'react-native-unistyles';
+import { announceMessage } from './announce-message';
 import { Icon, TONE_ICONS } from './icon';
 import { Text } from './text';
 
@@ -15,12 +16,12 @@ const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 export function showToast(message: string): void {
   Toast.show({ type: 'success', text1: message, visibilityTime: TOAST_DURATION_MS });
-  AccessibilityInfo.announceForAccessibility(message);
+  announceMessage(message);
 }
 
 export function showErrorToast(message: string): void {
   Toast.show({ type: 'error', text1: message, visibilityTime: ERROR_TOAST_DURATION_MS });
-  AccessibilityInfo.announceForAccessibility(message);
+  announceMessage(message);
 }
 
 /** Awaits a write and shows a toast if it fails. Resolves to whether it succeeded. */

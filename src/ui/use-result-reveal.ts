@@ -13,6 +13,7 @@ export interface RevealedRun {
 
 interface ResultRevealOptions {
   listRef: RefObject<FlashListRef<unknown> | null>;
+  scrollOffset: RefObject<number>;
   run: RevealedRun | undefined;
   /** 0 when the form is not in the list. */
   formHeight: number;
@@ -22,19 +23,19 @@ interface ResultRevealOptions {
 /** Returns the list props that scroll a new run's result into view, unless the user scrolls. */
 export function useResultReveal({
   listRef,
+  scrollOffset,
   run,
   formHeight,
   listHeight,
 }: ResultRevealOptions): Pick<
   FlashListProps<unknown>,
-  'contentContainerStyle' | 'onScroll' | 'onScrollBeginDrag'
+  'contentContainerStyle' | 'onScrollBeginDrag'
 > {
   const isMotionReduced = useReducedMotion();
   const runId = run?.id;
   const isRunning = run?.isRunning ?? false;
   // A result that was there before the screen opened stays under the form.
   const settledRunId = useRef(isRunning ? undefined : runId);
-  const scrollOffset = useRef(0);
   const resultOffset = formHeight > listHeight * MAX_VISIBLE_FORM_SHARE ? formHeight : 0;
 
   useEffect(() => {
@@ -46,15 +47,12 @@ export function useResultReveal({
       listRef.current?.scrollToOffset({ offset: resultOffset, animated: !isMotionReduced });
     });
     return () => cancelAnimationFrame(frame);
-  }, [listRef, runId, isRunning, resultOffset, isMotionReduced]);
+  }, [listRef, scrollOffset, runId, isRunning, resultOffset, isMotionReduced]);
 
   return {
     // Makes room to scroll to a short result. A failure keeps the form in view.
     contentContainerStyle: {
       minHeight: isRunning || run?.hasResult ? listHeight + resultOffset : 0,
-    },
-    onScroll: (event) => {
-      scrollOffset.current = event.nativeEvent.contentOffset.y;
     },
     onScrollBeginDrag: () => {
       settledRunId.current = runId;

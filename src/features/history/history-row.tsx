@@ -86,7 +86,7 @@ export const HistoryRow = memo(function HistoryRow({
             <Text
               variant="caption"
               color={needsAttention ? summary.tone : 'text'}
-              numberOfLines={2}
+              numberOfLines={4}
             >
               {summary.text}
             </Text>

@@ -39,8 +39,8 @@ export function StoredResult({ run, onDelete, ...layoutProps }: StoredResultProp
     <>
       <Column isFlexible>
         <Button
-          label="Run again"
-          icon={hasLargeText ? undefined : 'play'}
+          label={hasLargeText ? 'Run' : 'Run again'}
+          icon="play"
           onPress={() => void repeatRun(app, tool, params)}
         />
       </Column>

@@ -5,10 +5,14 @@ import type { AnyTool, FormValues } from '../../runs/tool';
 import { IconButton } from '../../ui/button';
 import { Section } from '../../ui/card';
 import { Icon } from '../../ui/icon';
+import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
+import { useWindowLayout } from '../../ui/use-window-layout';
 import { openTool, repeatRun } from '../navigation';
 import { useApp } from '../use-app';
+
+const MAX_PILL_WIDTH = 400;
 
 export interface Shortcut {
   id: string;
@@ -21,9 +25,10 @@ export interface Shortcut {
 
 function ShortcutPill({ tool, label, params, isRunning }: Shortcut): ReactElement {
   const app = useApp();
+  const { width } = useWindowLayout();
   const name = `${tool.title} ${label}`.trim();
   return (
-    <View style={styles.pill}>
+    <View style={styles.pill(width)}>
       <Touchable
         label={null}
         accessibilityHint="Opens the tool with this input"
@@ -68,16 +73,21 @@ export function ShortcutStrip({
   title: string;
   shortcuts: Shortcut[];
 }): ReactElement | null {
+  const { isWide } = useWindowLayout();
   if (shortcuts.length === 0) return null;
+  const pills = shortcuts.map((shortcut) => <ShortcutPill key={shortcut.id} {...shortcut} />);
+  if (isWide) {
+    return (
+      <Section title={title}>
+        <Row isWrapping>{pills}</Row>
+      </Section>
+    );
+  }
   return (
     <Section title={title}>
       <View style={styles.fullBleed}>
         <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-          <View style={styles.strip}>
-            {shortcuts.map((shortcut) => (
-              <ShortcutPill key={shortcut.id} {...shortcut} />
-            ))}
-          </View>
+          <View style={styles.strip}>{pills}</View>
         </ScrollView>
       </View>
     </Section>
@@ -87,19 +97,22 @@ export function ShortcutStrip({
 const styles = StyleSheet.create((theme) => ({
   fullBleed: { marginHorizontal: -theme.space.lg },
   strip: { flexDirection: 'row', gap: theme.space.sm, paddingHorizontal: theme.space.lg },
-  pill: {
+  pill: (windowWidth: number) => ({
     flexDirection: 'row',
     alignItems: 'center',
     padding: theme.space.sm,
     borderRadius: theme.radius.pill,
     backgroundColor: theme.colors.surface,
-  },
+    // Keeps the Run button on screen, with the edge of the next pill.
+    maxWidth: Math.min(MAX_PILL_WIDTH, windowWidth - 2 * theme.space.xl),
+  }),
   opener: {
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: theme.space.md,
     paddingLeft: theme.space.sm,
     paddingRight: theme.space.md,
   },
-  text: { maxWidth: 220 },
+  text: { flexShrink: 1 },
 }));

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { AccessibilityInfo, BackHandler } from 'react-native';
+import { BackHandler } from 'react-native';
 import type { Goal } from '../../db/schema/profile';
+import { announceMessage } from '../../ui/announce-message';
 import { saveOrShowError } from '../../ui/toast';
 import { useApp } from '../use-app';
 import { AUTHORISED_USE_NOTICE } from './authorised-use';
@@ -67,7 +68,7 @@ export function OnboardingScreen(): ReactElement | null {
     await Promise.allSettled([step?.complete?.()]);
     if (nextStep) {
       setStepIndex(stepIndex + 1);
-      AccessibilityInfo.announceForAccessibility(nextStep.title);
+      announceMessage(nextStep.title);
     } else if (noticeAcceptedAt) {
       await saveOrShowError(app.profile.completeOnboarding(goals, noticeAcceptedAt));
     }

@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native-unistyles';
 import type { HistoryEntry } from '../../runs/history-entry';
 import { RUN_STATUS_LABELS } from '../../runs/run-status';
 import type { AnyTool } from '../../runs/tool';
 import type { ToolUi } from '../../runs/tool-ui';
 import { formatDateTime, formatDuration } from '../../text/time';
 import { Banner } from '../../ui/banner';
-import { Column, Row } from '../../ui/layout';
-import { ProgressBar } from '../../ui/progress';
 import { Text } from '../../ui/text';
 import { ChangesCard } from './changes-card';
 import { ExportActions } from './export-actions';
@@ -31,7 +28,6 @@ export function EntryResult({ tool, ui, entry, isStored }: EntryResultProps): Re
   const bodyEntry = useDeferredEntry(entry);
   const facts = [RUN_STATUS_LABELS[status]];
   if (!isRunning) facts.push(formatDuration(entry.durationMs));
-  if (isStored) facts.push(formatDateTime(entry.startedAt));
 
   return (
     <>
@@ -39,21 +35,22 @@ export function EntryResult({ tool, ui, entry, isStored }: EntryResultProps): Re
         summary={summary}
         advice={isFailureTheSummary ? failure.advice : undefined}
         isRunning={isRunning}
+        progress={progress}
+        actions={<ExportActions tool={tool} entry={entry} />}
       >
-        {progress !== null && <ProgressBar fraction={progress} label="Progress" />}
-        <Row style={styles.footer}>
-          <Column gap="none" isFlexible>
-            {entry.target !== '' && (
-              <Text variant="monoSmall" color="muted" numberOfLines={3}>
-                {entry.target}
-              </Text>
-            )}
-            <Text variant="caption" color="muted" testID="run-status">
-              {facts.join(' · ')}
-            </Text>
-          </Column>
-          <ExportActions tool={tool} entry={entry} />
-        </Row>
+        {entry.target !== '' && (
+          <Text variant="monoSmall" color="muted" numberOfLines={3}>
+            {entry.target}
+          </Text>
+        )}
+        <Text variant="caption" color="muted" testID="run-status">
+          {facts.join(' · ')}
+        </Text>
+        {isStored && (
+          <Text variant="caption" color="muted">
+            {formatDateTime(entry.startedAt)}
+          </Text>
+        )}
       </SummaryCard>
       {failure && !isFailureTheSummary && (
         <Banner tone="warning" title={failure.message} message={failure.advice} />
@@ -71,8 +68,3 @@ export function EntryResult({ tool, ui, entry, isStored }: EntryResultProps): Re
     </>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  // The icon buttons bring their own padding.
-  footer: { marginBottom: -theme.space.xs },
-}));

@@ -5,7 +5,7 @@ import type { Summary } from '../../runs/tool';
 import { Card } from '../../ui/card';
 import { IconCircle, TONE_ICONS } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
-import { Spinner } from '../../ui/progress';
+import { ProgressBar, Spinner } from '../../ui/progress';
 import { Text } from '../../ui/text';
 import { useWindowLayout } from '../../ui/use-window-layout';
 
@@ -13,7 +13,12 @@ interface SummaryCardProps {
   summary: Summary;
   advice?: string;
   isRunning?: boolean;
+  /** From 0 to 1. */
+  progress?: number | null;
+  /** Small print under the sentence. */
   children?: ReactNode;
+  /** Icon buttons, beside the small print if there is room. */
+  actions?: ReactNode;
 }
 
 /** The one plain sentence that every result opens with. */
@@ -21,7 +26,9 @@ export function SummaryCard({
   summary,
   advice,
   isRunning,
+  progress = null,
   children,
+  actions,
 }: SummaryCardProps): ReactElement {
   const { hasLargeText } = useWindowLayout();
   const indicator = isRunning ? (
@@ -33,7 +40,12 @@ export function SummaryCard({
   );
   return (
     <Card>
-      {hasLargeText && indicator}
+      {hasLargeText && (
+        <Row justify="space-between">
+          {indicator}
+          {actions}
+        </Row>
+      )}
       <Row gap="md" align="flex-start">
         {!hasLargeText && indicator}
         <Column gap="xs" isFlexible style={styles.text}>
@@ -43,12 +55,22 @@ export function SummaryCard({
           {advice !== undefined && <Text color="muted">{advice}</Text>}
         </Column>
       </Row>
-      {children}
+      {progress !== null && <ProgressBar fraction={progress} label="Progress" />}
+      {children !== undefined && (
+        <Row style={styles.footer}>
+          <Column gap="none" isFlexible>
+            {children}
+          </Column>
+          {!hasLargeText && actions}
+        </Row>
+      )}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
+const styles = StyleSheet.create((theme) => ({
   spinner: { width: 40, height: 40, alignItems: 'center', justifyContent: 'center' },
   text: { minHeight: 40, justifyContent: 'center' },
-});
+  // The icon buttons bring their own padding.
+  footer: { marginVertical: -theme.space.xs },
+}));

@@ -11,7 +11,8 @@ const MAX_LAG_MS = 500;
 export function useDeferredEntry(entry: HistoryEntry): HistoryEntry {
   const deferredEntry = useDeferredValue(entry);
   const [urgentEntry, setUrgentEntry] = useState(entry);
-  if (deferredEntry === entry) return entry;
+  const hasEndedByItself = entry.status !== 'running' && entry.status !== 'cancelled';
+  if (hasEndedByItself || deferredEntry === entry) return entry;
 
   const shownEntry =
     deferredEntry.durationMs > urgentEntry.durationMs ? deferredEntry : urgentEntry;

@@ -1,24 +1,15 @@
 import { reaction } from 'mobx';
-import { AccessibilityInfo } from 'react-native';
 import { UnistylesRuntime } from 'react-native-unistyles';
-import { RUN_STATUS_LABELS } from '../../runs/run-status';
 import type { AppStore } from '../../stores/app-store';
 import type { ToolSession } from '../../stores/tool-session';
 import { TOOLS } from '../../tools/registry';
+import { announceMessage } from '../../ui/announce-message';
 import { showToast } from '../../ui/toast';
+import { announceRunEnds } from './announce-run-ends';
 
 function watchSession(session: ToolSession): void {
   const { tool } = session;
-  reaction(
-    () => (session.isRunning ? null : session.entry),
-    (endedEntry) => {
-      if (!endedEntry) return;
-      const { status, summary } = endedEntry;
-      AccessibilityInfo.announceForAccessibility(
-        `${tool.title}: ${RUN_STATUS_LABELS[status]}. ${summary.text}`,
-      );
-    },
-  );
+  announceRunEnds(session, announceMessage);
   reaction(
     () => (session.entry?.result ? tool.getToast?.(session.entry.result) : null),
     (message) => {

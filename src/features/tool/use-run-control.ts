@@ -1,4 +1,5 @@
 import { router, useIsFocused } from 'expo-router';
+import { reaction } from 'mobx';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import {
@@ -87,10 +88,14 @@ export function useRunControl(session: ToolSession): RunControl {
     requestRun();
   });
   const isFocused = useIsFocused();
-  const { isRunRequested } = session;
   useEffect(() => {
-    if (isFocused && isRunRequested) handleRunRequest();
-  }, [isFocused, isRunRequested]);
+    if (!isFocused) return undefined;
+    return reaction(
+      () => session.isRunRequested,
+      () => handleRunRequest(),
+      { fireImmediately: true },
+    );
+  }, [isFocused, session]);
 
   return { blocker, canRun, prompt, dismissPrompt: () => setPrompt(null), toggleRun };
 }

@@ -1,5 +1,5 @@
 import { use, useMemo, type ReactElement } from 'react';
-import Svg, { Line, Path } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { useUnistyles } from 'react-native-unistyles';
 import {
   LineChart,

@@ -106,7 +106,7 @@ export function GaugeCard(props: GaugeCardProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = StyleSheet.create((theme) => ({
   gauges: { justifyContent: 'space-around', gap: GAUGE_GAP },
-  phaseGauge: { alignItems: 'center' },
-});
+  phaseGauge: { alignItems: 'center', gap: theme.space.xs },
+}));

@@ -1,15 +1,12 @@
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
 import Svg, { Circle, G, Line, Polyline } from 'react-native-svg';
-import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { useUnistyles } from 'react-native-unistyles';
 import { formatDateTime } from '../../text/time';
+import { ChartFrame, getPlotY, PLOT_GUTTER, PLOT_HEIGHT } from '../../ui/chart-frame';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { describeTrend, getAxisMaxMbps, type TrendPoint } from './trend';
 
-const PLOT_HEIGHT = 150;
-/** Half a line of axis text, so that each grid line meets the middle of its label. */
-const PLOT_INSET = 9;
 const POINT_RADIUS = 3.5;
 const LEGEND_LINE_WIDTH = 20;
 
@@ -43,68 +40,52 @@ function Legend(): ReactElement {
   );
 }
 
+interface SeriesLinesProps {
+  points: TrendPoint[];
+  maxMbps: number;
+  width: number;
+}
+
+function SeriesLines({ points, maxMbps, width }: SeriesLinesProps): ReactElement {
+  const { theme } = useUnistyles();
+  const getX = (index: number): number =>
+    PLOT_GUTTER + (index / (points.length - 1)) * (width - 2 * PLOT_GUTTER);
+  const getY = (mbps: number): number => getPlotY(mbps, maxMbps);
+  return (
+    <Svg width={width} height={PLOT_HEIGHT}>
+      {SERIES.map(({ key, color, dashes }) => (
+        <G key={key} fill={theme.colors[color]}>
+          <Polyline
+            points={points.map((point, index) => `${getX(index)},${getY(point[key])}`).join(' ')}
+            fill="none"
+            stroke={theme.colors[color]}
+            strokeWidth={2.5}
+            strokeLinejoin="round"
+            strokeDasharray={dashes}
+          />
+          {points.map((point, index) => (
+            <Circle key={index} cx={getX(index)} cy={getY(point[key])} r={POINT_RADIUS} />
+          ))}
+        </G>
+      ))}
+    </Svg>
+  );
+}
+
 /** One evenly spaced point for each test. Needs at least two. */
 export function TrendChart({ points }: { points: TrendPoint[] }): ReactElement {
-  const { theme } = useUnistyles();
-  const [width, setWidth] = useState(0);
   const maxMbps = getAxisMaxMbps(points);
-  const gridValues = [maxMbps, maxMbps / 2, 0];
-  const getX = (index: number): number =>
-    PLOT_INSET + (index / (points.length - 1)) * (width - 2 * PLOT_INSET);
-  const getY = (mbps: number): number =>
-    PLOT_INSET + (1 - mbps / maxMbps) * (PLOT_HEIGHT - 2 * PLOT_INSET);
   const dateLabels = [points[0], points.at(-1)].map(
     (point) => point && formatDateTime(point.startedAt),
   );
-
   return (
     <Column gap="sm" accessible role="img" aria-label={describeTrend(points)}>
-      <Row justify="space-between" isWrapping>
-        <Text variant="caption" color="muted">
-          Mbps
-        </Text>
-        <Legend />
-      </Row>
-      <Row align="stretch">
-        <View style={styles.axis}>
-          {gridValues.map((mbps) => (
-            <Text key={mbps} variant="caption" color="muted">
-              {mbps}
-            </Text>
-          ))}
-        </View>
-        <View style={styles.plot} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
-          <Svg width="100%" height={PLOT_HEIGHT}>
-            {gridValues.map((mbps) => (
-              <Line
-                key={mbps}
-                x1={0}
-                x2={width}
-                y1={getY(mbps)}
-                y2={getY(mbps)}
-                stroke={theme.colors.border}
-              />
-            ))}
-            {SERIES.map(({ key, color, dashes }) => (
-              <G key={key} fill={theme.colors[color]}>
-                <Polyline
-                  points={points
-                    .map((point, index) => `${getX(index)},${getY(point[key])}`)
-                    .join(' ')}
-                  fill="none"
-                  stroke={theme.colors[color]}
-                  strokeWidth={2.5}
-                  strokeLinejoin="round"
-                  strokeDasharray={dashes}
-                />
-                {points.map((point, index) => (
-                  <Circle key={index} cx={getX(index)} cy={getY(point[key])} r={POINT_RADIUS} />
-                ))}
-              </G>
-            ))}
-          </Svg>
-        </View>
-      </Row>
+      <Legend />
+      <ChartFrame
+        axisLimit={maxMbps}
+        unit="Mbps"
+        renderPlot={(width) => <SeriesLines points={points} maxMbps={maxMbps} width={width} />}
+      />
       <Row justify="space-between" isWrapping>
         {dateLabels.map((label, index) => (
           <Text key={index} variant="caption" color="muted">
@@ -115,8 +96,3 @@ export function TrendChart({ points }: { points: TrendPoint[] }): ReactElement {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  axis: { alignItems: 'flex-end', justifyContent: 'space-between' },
-  plot: { flex: 1 },
-});

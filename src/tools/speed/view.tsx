@@ -5,14 +5,13 @@ import type { ReactElement } from 'react';
 import { TRANSPORT_LABELS } from '../../net/links';
 import type { ResultViewProps } from '../../runs/tool-ui';
 import { formatBytes, formatMs } from '../../text/numbers';
-import { rateLatency } from '../../text/tone';
 import { Badge } from '../../ui/badge';
 import { Banner } from '../../ui/banner';
 import { RowCard, Section } from '../../ui/card';
 import type { IconSource } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { ResultPage } from '../../ui/result-parts';
-import { ValueRow } from '../../ui/values';
+import { LatencyRow, ValueRow } from '../../ui/values';
 import { GaugeCard } from './gauge-card';
 import { findBufferbloatMs, rateActivities, type ActivityId } from './ratings';
 import type { SpeedResult } from './result';
@@ -23,25 +22,6 @@ const ACTIVITY_ICONS: Record<ActivityId, IconSource> = {
   streaming: Tv,
   gaming: Gamepad2,
 };
-
-function LoadedLatencyRow({
-  label,
-  latencyMs,
-}: {
-  label: string;
-  latencyMs: number | null;
-}): ReactElement {
-  if (latencyMs === null) return <ValueRow label={label} value={null} />;
-  const rating = rateLatency(latencyMs);
-  return (
-    <ValueRow
-      label={label}
-      value={formatMs(latencyMs)}
-      accessory={<Badge {...rating} />}
-      accessoryLabel={rating.label}
-    />
-  );
-}
 
 export function SpeedView({
   result,
@@ -83,8 +63,8 @@ export function SpeedView({
             label="Jitter"
             value={result.jitterMs === null ? null : formatMs(result.jitterMs)}
           />
-          <LoadedLatencyRow label="While downloading" latencyMs={result.downloadLatencyMs} />
-          <LoadedLatencyRow label="While uploading" latencyMs={result.uploadLatencyMs} />
+          <LatencyRow label="While downloading" latencyMs={result.downloadLatencyMs} />
+          <LatencyRow label="While uploading" latencyMs={result.uploadLatencyMs} />
         </RowCard>
       </Section>
       {!isRunning && <TrendSection loadPastRuns={loadPastRuns} transport={result.transport} />}

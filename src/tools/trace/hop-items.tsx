@@ -7,6 +7,7 @@ import { Badge, LatencyBadge } from '../../ui/badge';
 import { Column, Row } from '../../ui/layout';
 import type { ForegroundColor } from '../../ui/palette';
 import { Text } from '../../ui/text';
+import { useWindowLayout } from '../../ui/use-window-layout';
 import { CopyTouchable, HostTouchable } from '../../ui/values';
 import type { Hop, Responder } from './result';
 import type { SilentRow } from './rows';
@@ -38,6 +39,7 @@ function ResponderItem({ responder }: { responder: Responder }): ReactElement {
 }
 
 function HopStatistics({ statistics }: { statistics: RttStatistics }): ReactElement {
+  const { hasLargeText } = useWindowLayout();
   const { lostCount, lossPercent, minMs, averageMs, maxMs } = statistics;
   const figures: { label: string; value: string; color?: ForegroundColor }[] = [
     {
@@ -53,7 +55,14 @@ function HopStatistics({ statistics }: { statistics: RttStatistics }): ReactElem
   return (
     <CopyTouchable value={text} label={text} style={styles.figures}>
       {figures.map(({ label, value, color }, index) => (
-        <View key={label} style={[styles.figure, index === 0 && styles.lossFigure]}>
+        <View
+          key={label}
+          style={[
+            styles.figure,
+            index === 0 && styles.lossFigure,
+            hasLargeText && styles.largeFigure,
+          ]}
+        >
           <Text variant="caption" color="muted">
             {label}
           </Text>
@@ -135,4 +144,5 @@ const styles = StyleSheet.create((theme) => ({
   figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   figure: { minWidth: '27%', paddingRight: theme.space.sm, paddingVertical: theme.space.xs },
   lossFigure: { minWidth: '18%', paddingRight: theme.space.xs },
+  largeFigure: { minWidth: '50%' },
 }));

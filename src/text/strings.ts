@@ -1,5 +1,4 @@
 // C0 and C1 controls, line separators, and the bidirectional overrides that reorder nearby text.
-// eslint-disable-next-line no-control-regex
 const UNSAFE_CHARACTERS = /[\u0000-\u001f\u007f-\u009f\u2028-\u202e\u2066-\u2069]+/g;
 
 /** Reduces text from the network to one bounded line that is safe to display, share and print. */

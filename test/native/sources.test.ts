@@ -4,6 +4,8 @@ import { parse, registerDynamicLanguage, type SgNode } from '@ast-grep/napi';
 import { describe, expect, test } from 'vitest';
 import { listFiles, PROJECT_ROOT, readText, runCommand, runJvmTool } from './support/commands';
 
+const AUTOLINKING_PATH = join(PROJECT_ROOT, 'node_modules/.bin/expo-modules-autolinking');
+
 registerDynamicLanguage({ swift });
 
 /** tree-sitter recovers with an ERROR node, or with a zero-width node for a missing token. */
@@ -19,8 +21,12 @@ function findSwiftErrors(source: string): number[] {
 }
 
 async function resolveModules(platform: string): Promise<unknown[]> {
-  const command = join(PROJECT_ROOT, 'node_modules/.bin/expo-modules-autolinking');
-  const { stdout } = await runCommand(command, ['resolve', '--platform', platform, '--json']);
+  const { stdout } = await runCommand(AUTOLINKING_PATH, [
+    'resolve',
+    '--platform',
+    platform,
+    '--json',
+  ]);
   return (JSON.parse(stdout) as { modules: unknown[] }).modules;
 }
 
@@ -69,4 +75,16 @@ describe.each([
       expect.objectContaining({ packageName, projects: [expect.objectContaining({ modules })] }),
     );
   });
+});
+
+test.each([
+  { platform: 'ios', expected: true },
+  { platform: 'android', expected: false },
+])('react-native-wifi-reborn is linked on $platform: $expected', async ({ platform, expected }) => {
+  const args = ['react-native-config', '--platform', platform, '--json'];
+
+  const { stdout } = await runCommand(AUTOLINKING_PATH, args);
+
+  const { dependencies } = JSON.parse(stdout) as { dependencies: object };
+  expect('react-native-wifi-reborn' in dependencies).toBe(expected);
 });

@@ -55,6 +55,7 @@ const RUN_WAIT_OPTIONS = { timeout: 120_000, interval: 500 };
 const services = createFakePhoneServices();
 const primitives = createCannedPrimitives(EXAMPLE_NETWORK);
 const consoleError = jest.spyOn(console, 'error');
+const consoleWarn = jest.spyOn(console, 'warn');
 
 async function pressButton(name: string | RegExp): Promise<void> {
   await fireEvent.press(await screen.findByRole('button', { name }));
@@ -98,6 +99,10 @@ afterAll(() => screen.unmount());
 
 test('a first launch shows onboarding', async () => {
   expect(await screen.findByText('What brings you here?')).toBeTruthy();
+});
+
+test('launching logs no warning', () => {
+  expect(consoleWarn).not.toHaveBeenCalled();
 });
 
 test('launching raises no permission prompt', () => {

@@ -1,0 +1,1 @@
+export { StoredResultScreen as default } from '../../../features/history/stored-result-screen';

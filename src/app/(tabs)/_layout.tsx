@@ -1,1 +1,0 @@
-export { TabNavigator as default } from '../../features/shell/tab-navigator';

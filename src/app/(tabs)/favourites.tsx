@@ -1,1 +1,0 @@
-export { FavouritesScreen as default } from '../../features/favourites/favourites-screen';

@@ -1,1 +1,0 @@
-export { PaywallScreen as default } from '../features/paywall/paywall-screen';

@@ -1,1 +1,0 @@
-export { StoredResultScreen as default } from '../../features/history/stored-result-screen';

@@ -1,1 +1,0 @@
-export { ToolScreen as default } from '../../features/tool/tool-screen';

@@ -10,7 +10,7 @@ import { useWindowLayout } from './use-window-layout';
 
 interface ListRowProps extends Pick<
   TouchableProps,
-  'accessibilityActions' | 'onAccessibilityAction'
+  'accessibilityHint' | 'accessibilityActions' | 'onAccessibilityAction'
 > {
   title: string;
   subtitle?: string;

@@ -3,7 +3,7 @@ import { useEffect, useRef, type RefObject } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 /** A form that covers more than this share of the list is scrolled away when a run starts. */
-const MAX_VISIBLE_FORM_SHARE = 0.38;
+const MAX_VISIBLE_FORM_SHARE = 0.35;
 
 export interface RevealedRun {
   id: string;

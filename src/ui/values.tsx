@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { formatMs, MISSING_VALUE } from '../text/numbers';
@@ -57,23 +57,12 @@ interface ValueRowProps {
   value: string | null;
   /** `host` opens the host menu. The others copy. */
   kind?: 'text' | 'mono' | 'host';
-  /** Shown after the value, such as a `Badge`. */
-  accessory?: ReactNode;
-  /** What a screen reader says for `accessory`. */
-  accessoryLabel?: string;
   /** A badge that rates the value. */
   rating?: { tone: Tone; label: string };
 }
 
 /** A label and its value, side by side or, when they do not fit, on two lines. */
-export function ValueRow({
-  label,
-  value,
-  kind = 'text',
-  accessory,
-  rating,
-  accessoryLabel = rating?.label,
-}: ValueRowProps): ReactElement {
+export function ValueRow({ label, value, kind = 'text', rating }: ValueRowProps): ReactElement {
   const content = (
     <>
       <Text color="muted">{label}</Text>
@@ -84,7 +73,6 @@ export function ValueRow({
         >
           {value ?? MISSING_VALUE}
         </Text>
-        {accessory}
         {rating && <Badge {...rating} />}
       </Row>
     </>
@@ -96,7 +84,7 @@ export function ValueRow({
       </View>
     );
   const RowTouchable = kind === 'host' ? HostTouchable : CopyTouchable;
-  const spokenValue = accessoryLabel === undefined ? value : `${value}, ${accessoryLabel}`;
+  const spokenValue = rating ? `${value}, ${rating.label}` : value;
   return (
     <RowTouchable value={value} label={`${label}: ${spokenValue}`} style={styles.row}>
       {content}

@@ -16,7 +16,7 @@ test('acceptance 10: a swipe-deleted entry is gone after a relaunch', async ({ a
   await calculateSubnets(app, ['10.0.0.0/8', '172.16.0.0/12']);
   await app.openTab('History');
 
-  const row = await app.getButton(/^10\.0\.0\.0\/8/).boundingBox();
+  const row = await app.getButton(/^10\.0\.0\.0\/8 Subnet calculator ·/).boundingBox();
   await page.mouse.move(row.x + row.width - 10, row.y + 20);
   await page.mouse.down();
   await page.mouse.move(row.x + 60, row.y + 20, { steps: 10 });

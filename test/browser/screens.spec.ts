@@ -26,7 +26,7 @@ test('Home, History and Favourites are accessible', async ({ app }) => {
   await app.press('Close');
   await app.openTab('History');
   await app.reviewScreen('history');
-  await app.press(/^192.168.1.10\/24 Subnet/);
+  await app.press(/^192.168.1.10\/24 Subnet calculator ·/);
   await app.waitForStatus('Finished');
   await app.reviewScreen('stored-result');
 });

@@ -1,15 +1,15 @@
-import { observer } from 'mobx-react-lite';
-import { useCallback, useState } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import type { HistoryEntry } from '../../runs/history-entry';
 import { compareWithPreviousRun } from '../../runs/past-runs';
 import type { AnyTool, Change } from '../../runs/tool';
 import { formatInteger } from '../../text/numbers';
-import { formatAge } from '../../text/time';
+import { formatDateTime } from '../../text/time';
 import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
+import { Card, RowCard, Section } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import type { IconName } from '../../ui/icon-set';
-import { Column, Row } from '../../ui/layout';
+import { Row } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { useApp } from '../use-app';
 import { useAsyncValue } from '../use-async-value';
@@ -22,14 +22,14 @@ const CHANGE_ICONS: Record<Change['kind'], IconName> = {
 const INITIAL_CHANGE_COUNT = 4;
 const CHANGE_PAGE_SIZE = 50;
 
-export const ChangesCard = observer(function ChangesCard({
+export function ChangesCard({
   tool,
   entry,
 }: {
   tool: AnyTool;
   entry: HistoryEntry;
-}) {
-  const { database, clock } = useApp();
+}): ReactElement | null {
+  const { database } = useApp();
   const [shownCount, setShownCount] = useState(INITIAL_CHANGE_COUNT);
   const comparison = useAsyncValue(
     useCallback(() => compareWithPreviousRun(database, tool, entry), [database, tool, entry]),
@@ -38,28 +38,31 @@ export const ChangesCard = observer(function ChangesCard({
 
   const { changes, previousStartedAt } = comparison;
   const hiddenCount = changes.length - shownCount;
+  const since = `Since ${formatDateTime(previousStartedAt)}`;
+  if (changes.length === 0) {
+    return (
+      <RowCard>
+        <ListRow icon="check" iconTone="neutral" title="No changes found" subtitle={since} />
+      </RowCard>
+    );
+  }
   return (
-    <Card>
-      <Column gap="none">
-        <Text variant="strong">{changes.length === 0 ? 'Nothing changed' : 'What changed'}</Text>
-        <Text
-          variant="caption"
-          color="muted"
-        >{`Compared with the previous run, ${formatAge(previousStartedAt, clock.nowMs)}`}</Text>
-      </Column>
-      {changes.slice(0, shownCount).map((change, index) => (
-        <Row key={index} align="flex-start">
-          <Icon isInline icon={CHANGE_ICONS[change.kind]} color="muted" />
-          <Text>{change.text}</Text>
-        </Row>
-      ))}
-      {hiddenCount > 0 && (
-        <Button
-          label={`Show more (${formatInteger(hiddenCount)})`}
-          variant="secondary"
-          onPress={() => setShownCount(shownCount + CHANGE_PAGE_SIZE)}
-        />
-      )}
-    </Card>
+    <Section title="What changed" caption={since}>
+      <Card>
+        {changes.slice(0, shownCount).map((change, index) => (
+          <Row key={index} align="flex-start">
+            <Icon isInline icon={CHANGE_ICONS[change.kind]} color="muted" />
+            <Text>{change.text}</Text>
+          </Row>
+        ))}
+        {hiddenCount > 0 && (
+          <Button
+            label={`Show more (${formatInteger(hiddenCount)})`}
+            variant="secondary"
+            onPress={() => setShownCount(shownCount + CHANGE_PAGE_SIZE)}
+          />
+        )}
+      </Card>
+    </Section>
   );
-});
+}

@@ -124,8 +124,12 @@ function getRowKey(row: PortRow): string {
   return String(row.state === 'open' ? row.port : row.range[0]);
 }
 
-export function PortView({ result }: ResultViewProps<PortResult>): ReactElement {
-  const rows = useMemo(() => listPortRows(result), [result]);
+export function PortView({ result, status }: ResultViewProps<PortResult>): ReactElement {
+  // During a scan the ranges split and merge at every redraw, so only the open ports are listed.
+  const rows = useMemo(
+    () => listPortRows(status === 'running' ? { ...result, closed: [], filtered: [] } : result),
+    [result, status],
+  );
   const serviceNames = useServiceNames();
   return (
     <ResultList

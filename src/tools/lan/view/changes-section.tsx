@@ -65,14 +65,7 @@ export function ChangesSection({
 
   const foldedRows = rows.slice(MAX_UNFOLDED_ROWS);
   return (
-    <Section
-      title="What changed"
-      accessory={
-        <Text variant="caption" color="muted">
-          {since}
-        </Text>
-      }
-    >
+    <Section title="What changed" caption={since}>
       <RowCard>
         {rows.slice(0, MAX_UNFOLDED_ROWS)}
         {foldedRows.length > 0 && (

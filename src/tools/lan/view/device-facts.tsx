@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { formatMs } from '../../../text/numbers';
 import { formatDateTime } from '../../../text/time';
-import { rateLatency } from '../../../text/tone';
 import { Badge } from '../../../ui/badge';
 import { RowCard, Section } from '../../../ui/card';
 import { ListRow } from '../../../ui/list-row';
 import { Text } from '../../../ui/text';
-import { CopyTouchable, ValueRow } from '../../../ui/values';
+import { useValueActions } from '../../../ui/value-actions';
+import { LatencyRow, ValueRow } from '../../../ui/values';
 import { describeVendor, getServiceLabel, KIND_LABELS, MISSING_MAC_EXPLANATION } from '../labels';
 import type { LanDevice } from '../result';
 
@@ -20,31 +19,21 @@ function renderOptionalRow(
   );
 }
 
-function ResponseTimeRow({ rttMs }: { rttMs: number }): ReactElement {
-  const { tone, label } = rateLatency(rttMs);
-  return (
-    <ValueRow
-      label="Response time"
-      value={formatMs(rttMs)}
-      accessory={<Badge tone={tone} label={label} />}
-      accessoryLabel={label}
-    />
-  );
-}
-
 function ServiceRow({ type, name, port }: LanDevice['serviceDetails'][number]): ReactElement {
   const label = getServiceLabel(type);
+  const { copyText } = useValueActions();
   return (
-    <CopyTouchable
-      value={`${name} (${type}, port ${port})`}
-      label={`${label}: ${name}, port ${port}`}
+    <ListRow
+      title={label}
+      subtitle={name}
+      trailing={<Badge label={`Port ${port}`} />}
+      accessibilityHint="Copies the value"
+      onPress={() => copyText(`${name} (${type}, port ${port})`)}
     >
-      <ListRow title={label} subtitle={name} trailing={<Badge label={`Port ${port}`} />}>
-        <Text variant="monoSmall" color="muted">
-          {type}
-        </Text>
-      </ListRow>
-    </CopyTouchable>
+      <Text variant="monoSmall" color="muted">
+        {type}
+      </Text>
+    </ListRow>
   );
 }
 
@@ -72,7 +61,7 @@ export function DeviceFacts({
         {renderOptionalRow('Model', device.model)}
         {renderOptionalRow('MAC address', mac, 'mono')}
         {renderOptionalRow('MAC vendor', describeVendor(device))}
-        {rttMs !== null && <ResponseTimeRow rttMs={rttMs} />}
+        {rttMs !== null && <LatencyRow label="Response time" latencyMs={rttMs} />}
         {firstSeenAt !== null && (
           <ValueRow
             label={isKnownByAddressOnly ? 'Address first seen' : 'First seen'}

@@ -5,8 +5,8 @@ import { Banner } from '../../../ui/banner';
 import { RowCard } from '../../../ui/card';
 import { Disclosure } from '../../../ui/disclosure';
 import { ResultList } from '../../../ui/result-parts';
-import { Text } from '../../../ui/text';
-import { TextField } from '../../../ui/text-field';
+import { SearchField } from '../../../ui/search-field';
+import { Footnote } from '../../../ui/text';
 import { describeProxy, MISSING_MAC_EXPLANATION } from '../labels';
 import type { LanDevice, LanResult } from '../result';
 import { searchDevices } from '../search';
@@ -55,9 +55,7 @@ function ListFooter({ result, nowMs }: { result: LanResult; nowMs: number }): Re
         </RowCard>
       )}
       {notes.map((note) => (
-        <Text key={note} variant="caption" color="muted" isCentered>
-          {note}
-        </Text>
+        <Footnote key={note}>{note}</Footnote>
       ))}
     </>
   );
@@ -89,14 +87,10 @@ export function LanView({ result, status, services }: ResultViewProps<LanResult>
       {hasFoundNothing && <NothingFoundBanner isRouted={result.linkSubnet === null} />}
       <ChangesSection result={namedResult} nowMs={services.nowMs} onSelect={setSelectedIp} />
       {(devices.length >= MIN_SEARCHABLE_DEVICES || query !== '') && (
-        <TextField
-          kind="text"
-          label="Find a device"
-          placeholder="Name, address or service"
-          note={matchingDevices.length === 0 ? 'No device matches. Try fewer words.' : undefined}
-          value={query}
-          onChange={setQuery}
-        />
+        <SearchField label="Find a device" value={query} onChange={setQuery} />
+      )}
+      {matchingDevices.length === 0 && query !== '' && (
+        <Footnote>No device matches. Try a name, an address or a service.</Footnote>
       )}
     </>
   );

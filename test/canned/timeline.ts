@@ -13,6 +13,7 @@ export function runTimeline(
   return new Promise((resolve, reject) => {
     signal?.throwIfAborted();
     const actionsByTimeMs = new Map<number, (() => void)[]>();
+    const startedAtMs = performance.now();
     let currentTimeMs = 0;
     let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -28,19 +29,23 @@ export function runTimeline(
       reject(signal?.reason);
     }
 
-    function runStep(timeMs: number): void {
-      currentTimeMs = timeMs;
+    /** Runs the step at `firstTimeMs`, and every later one that a late timer has made due. */
+    function runSteps(firstTimeMs: number): void {
+      const elapsedMs = Math.max(firstTimeMs, performance.now() - startedAtMs);
       try {
-        checkFailure();
-        for (const action of actionsByTimeMs.get(timeMs) ?? []) {
-          action();
-          signal?.throwIfAborted();
-        }
-        actionsByTimeMs.delete(timeMs);
-        if (actionsByTimeMs.size > 0) {
-          const nextTimeMs = Math.min(...actionsByTimeMs.keys());
-          timer = setTimeout(() => runStep(nextTimeMs), nextTimeMs - timeMs);
-          return;
+        while (actionsByTimeMs.size > 0) {
+          const timeMs = Math.min(...actionsByTimeMs.keys());
+          if (timeMs > elapsedMs) {
+            timer = setTimeout(() => runSteps(timeMs), timeMs - elapsedMs);
+            return;
+          }
+          currentTimeMs = timeMs;
+          checkFailure();
+          for (const action of actionsByTimeMs.get(timeMs) ?? []) {
+            action();
+            signal?.throwIfAborted();
+          }
+          actionsByTimeMs.delete(timeMs);
         }
         resolve();
       } catch (error) {
@@ -51,6 +56,6 @@ export function runTimeline(
 
     signal?.addEventListener('abort', handleAbort, { once: true });
     schedule(0, () => plan(schedule));
-    runStep(0);
+    runSteps(0);
   });
 }

@@ -7,11 +7,12 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { CardSegment } from './card';
 import { Row } from './layout';
 import { ResultSlotsContext, type ListSlot } from './result-slots';
+import { FittedScrollView } from './screen';
 import { useFieldReveal } from './use-field-reveal';
 import { useResultReveal, type RevealedRun } from './use-result-reveal';
 import { TWO_PANE_MIN_WIDTH } from './use-window-layout';
@@ -74,11 +75,7 @@ export function ResultLayout({
     <View style={styles.panes}>
       {hasFormPane && (
         <View style={styles.formPane}>
-          <View style={styles.formScroller}>
-            <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
-              {form}
-            </ScrollView>
-          </View>
+          <FittedScrollView>{form}</FittedScrollView>
           <Row>{actions}</Row>
         </View>
       )}
@@ -143,7 +140,6 @@ const styles = StyleSheet.create((theme, runtime) => ({
     paddingBottom: runtime.insets.bottom + theme.space.md,
     paddingLeft: theme.space.lg,
   },
-  formScroller: { flexShrink: 1 },
   resultPane: { flex: 1 },
   viewport: { flex: 1 },
   detailPane: { width: 390, borderLeftWidth: 1, borderLeftColor: theme.colors.border },

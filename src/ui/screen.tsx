@@ -36,6 +36,19 @@ export function ScrollColumn({
   );
 }
 
+/** As high as its content, and scrolls only when there is less room than that. */
+export function FittedScrollView({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      alwaysBounceVertical={false}
+      style={styles.fitted}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 export function ScreenTitle({
   title,
   accessory,
@@ -76,6 +89,8 @@ const styles = StyleSheet.create((theme, runtime) => ({
     backgroundColor: theme.colors.background,
   },
   content: { flex: 1 },
+  // Yoga, unlike a browser, stretches a parent around a child that can grow.
+  fitted: { flexGrow: 0 },
   column: (maxWidth: number) => ({
     alignSelf: 'center',
     width: '100%',

@@ -1,11 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
 import { Banner } from './banner';
 import { IconButton } from './button';
 import { Row } from './layout';
-import { BarTitle } from './screen';
+import { BarTitle, FittedScrollView } from './screen';
 import { ToastHost } from './toast';
 import { useWindowLayout } from './use-window-layout';
 
@@ -23,9 +23,9 @@ export function Panel({ title, onClose, children }: PanelProps): ReactElement {
         <BarTitle title={title} level={2} />
         <IconButton label="Close" icon="x" variant="secondary" onPress={onClose} />
       </Row>
-      <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+      <FittedScrollView>
         <View style={styles.panel}>{children}</View>
-      </ScrollView>
+      </FittedScrollView>
     </>
   );
 }

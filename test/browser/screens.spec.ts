@@ -7,6 +7,11 @@ test('onboarding is accessible', async ({ app, page }) => {
   await app.reviewScreen('onboarding-goals');
   await app.press('Continue');
   await app.reviewScreen('onboarding-notice');
+  await app.press('I understand');
+  await app.reviewScreen('onboarding-local-network');
+  await app.press('Continue');
+  await app.getText('Show your Wi-Fi’s name').waitFor();
+  await app.reviewScreen('onboarding-location');
 });
 
 test('Home, History and Favourites are accessible', async ({ app }) => {
@@ -45,6 +50,8 @@ test('Settings and the Paywall are accessible', async ({ app }) => {
 test('empty, offline, invalid and not-found states are accessible', async ({ app }) => {
   await app.launch({ path: '/history', network: OFFLINE_NETWORK });
   await app.reviewScreen('history-empty');
+  await app.openTab('Favourites');
+  await app.reviewScreen('favourites-empty');
   await app.relaunch('/tool/dns?target=not..valid');
   await app.getText('No connection').waitFor();
   await app.reviewScreen('tool-offline');

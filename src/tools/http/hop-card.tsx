@@ -65,7 +65,7 @@ export function HopCard({ hop, caption }: HopCardProps): ReactElement {
   const { response } = hop;
   return (
     <RowCard>
-      <Column gap="none" style={styles.header}>
+      <Column gap="xs" style={styles.header}>
         <Row justify="space-between" isWrapping>
           <Text variant="label" color="muted">
             {caption}
@@ -97,5 +97,5 @@ export function HopCard({ hop, caption }: HopCardProps): ReactElement {
 
 const styles = StyleSheet.create((theme) => ({
   header: { paddingTop: theme.space.md, paddingBottom: theme.space.xs },
-  touchable: { minHeight: theme.touchTarget, justifyContent: 'center' },
+  touchable: { justifyContent: 'center' },
 }));

@@ -10,7 +10,6 @@ import { RowCard, Section } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { ResultPage } from '../../ui/result-parts';
 import { StatGrid } from '../../ui/stat-grid';
-import { Text } from '../../ui/text';
 import { HopCard } from './hop-card';
 import { listNotices } from './notices';
 import { SECURITY_STATE_LABELS, sumTotalMs } from './report';
@@ -27,15 +26,7 @@ const SECURITY_STATE_TONES: Record<SecurityHeader['state'], Tone> = {
 function SecuritySection({ headers }: { headers: SecurityHeader[] }): ReactElement {
   const presentCount = headers.filter(({ state }) => SECURITY_STATE_TONES[state] === 'good').length;
   return (
-    <Section
-      title="Security headers"
-      accessory={
-        <Text
-          variant="caption"
-          color="muted"
-        >{`${presentCount} of ${headers.length} in place`}</Text>
-      }
-    >
+    <Section title="Security headers" caption={`${presentCount} of ${headers.length} in place`}>
       <RowCard>
         {headers.map(({ name, state }) => (
           <ListRow

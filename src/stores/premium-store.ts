@@ -1,4 +1,11 @@
-import { computed, makeObservable, observableRef, reaction, runInAction } from 'mobx';
+import {
+  computed,
+  makeObservable,
+  observableRef,
+  observableStruct,
+  reaction,
+  runInAction,
+} from 'mobx';
 import { listUsedUpTools } from '../db/daily-usage';
 import type { Database } from '../db/database';
 import { findEntitlement, saveEntitlement } from '../db/entitlement';
@@ -18,7 +25,7 @@ export class PremiumStore {
   ) {
     makeObservable(this, {
       entitlement: observableRef,
-      usedUpToolIds: observableRef,
+      usedUpToolIds: observableStruct,
       isPremium: computed,
     });
     reaction(

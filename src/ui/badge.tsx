@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { formatMs } from '../text/numbers';
@@ -13,7 +13,11 @@ interface BadgeProps {
 }
 
 /** Put it in a `Row`, which sizes it to its text. */
-export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactElement {
+export const Badge = memo(function Badge({
+  label,
+  tone = 'neutral',
+  icon,
+}: BadgeProps): ReactElement {
   return (
     <View style={styles.badge(tone)}>
       {icon && <Icon isInline icon={icon} color={tone} size={13} />}
@@ -22,7 +26,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactEleme
       </Text>
     </View>
   );
-}
+});
 
 /** A round trip in its latency color. Anything but green also gets a word. Null is a timeout. */
 export function LatencyBadge({ rttMs }: { rttMs: number | null }): ReactElement {

@@ -23,22 +23,6 @@ export function RowCard({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-interface CardSegmentProps {
-  isFirst: boolean;
-  isLast: boolean;
-  children: ReactNode;
-}
-
-/** One row of a virtualized list, drawn so that the rows together look like a `RowCard`. */
-export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): ReactElement {
-  return (
-    <View style={[styles.segment, isFirst && styles.firstSegment, isLast && styles.lastSegment]}>
-      {!isFirst && <Divider />}
-      {children}
-    </View>
-  );
-}
-
 interface SectionProps {
   title: string;
   /** Shown opposite the title, like `accessory`. */
@@ -70,16 +54,5 @@ const styles = StyleSheet.create((theme) => ({
   card: { backgroundColor: theme.colors.surface, borderRadius: theme.radius.card },
   padded: { padding: theme.space.lg, gap: theme.space.md },
   rows: { paddingHorizontal: theme.space.lg, paddingVertical: theme.space.xs },
-  segment: { backgroundColor: theme.colors.surface, paddingHorizontal: theme.space.lg },
-  firstSegment: {
-    borderTopLeftRadius: theme.radius.card,
-    borderTopRightRadius: theme.radius.card,
-    paddingTop: theme.space.xs,
-  },
-  lastSegment: {
-    borderBottomLeftRadius: theme.radius.card,
-    borderBottomRightRadius: theme.radius.card,
-    paddingBottom: theme.space.xs,
-  },
   sectionHeader: { rowGap: 0, paddingHorizontal: theme.space.xs, paddingTop: theme.space.sm },
 }));

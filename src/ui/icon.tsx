@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import type { Tone } from '../text/tone';
@@ -26,7 +26,12 @@ interface IconProps {
 }
 
 /** Decorative: the text or label beside it carries the meaning. */
-export function Icon({ icon, color = 'text', size = 20, isInline }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  icon,
+  color = 'text',
+  size = 20,
+  isInline,
+}: IconProps): ReactElement {
   const { theme, rt: runtime } = useUnistyles();
   const scale = isInline ? Math.min(runtime.fontScale, MAX_INLINE_ICON_SCALE) : 1;
   const Glyph = typeof icon === 'string' ? ICONS[icon] : icon;
@@ -35,7 +40,7 @@ export function Icon({ icon, color = 'text', size = 20, isInline }: IconProps): 
       <Glyph color={theme.colors[color]} size={size * scale} />
     </View>
   );
-}
+});
 
 interface IconCircleProps {
   icon: IconSource;
@@ -43,13 +48,17 @@ interface IconCircleProps {
   size?: number;
 }
 
-export function IconCircle({ icon, tone = 'accent', size = 40 }: IconCircleProps): ReactElement {
+export const IconCircle = memo(function IconCircle({
+  icon,
+  tone = 'accent',
+  size = 40,
+}: IconCircleProps): ReactElement {
   return (
     <View style={styles.circle(tone, size)}>
       <Icon icon={icon} color={tone} size={size / 2} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create((theme) => ({
   circle: (tone: Tone | 'accent', size: number) => ({

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { Theme } from './theme';
@@ -44,9 +44,9 @@ export function Row({
   );
 }
 
-export function Divider(): ReactElement {
+export const Divider = memo(function Divider(): ReactElement {
   return <View style={styles.divider} />;
-}
+});
 
 const styles = StyleSheet.create((theme) => ({
   gap: (gap: Gap) => ({ gap: gap === 'none' ? 0 : theme.space[gap], maxWidth: '100%' }),

@@ -1,16 +1,19 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { Icon } from './icon';
 
-export function ProgressBar({
+const FILL_TRANSITION_MS = 150;
+
+export const ProgressBar = memo(function ProgressBar({
   fraction,
   label,
 }: {
   fraction: number;
   label: string;
 }): ReactElement {
+  const isMotionReduced = useReducedMotion();
   const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
   return (
     <View
@@ -22,16 +25,25 @@ export function ProgressBar({
       aria-valuenow={percent}
       style={styles.track}
     >
-      <View style={[styles.fill, { width: `${percent}%` }]} />
+      <Animated.View
+        style={{
+          flex: 1,
+          transform: [{ translateX: `${percent - 100}%` }],
+          transitionProperty: 'transform',
+          transitionDuration: isMotionReduced ? 0 : FILL_TRANSITION_MS,
+        }}
+      >
+        <View style={styles.fill} />
+      </Animated.View>
     </View>
   );
-}
+});
 
-export function Spinner({ label }: { label: string }): ReactElement {
+export const Spinner = memo(function Spinner({ label }: { label: string }): ReactElement {
   const { theme } = useUnistyles();
   if (useReducedMotion()) return <Icon icon="clock" color="accent" />;
   return <ActivityIndicator accessible aria-label={label} color={theme.colors.accent} />;
-}
+});
 
 const styles = StyleSheet.create((theme) => ({
   track: {

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import {
   useMemo,
   useRef,
@@ -9,17 +9,17 @@ import {
 } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { CardSegment } from './card';
+import { CardList, MAX_LIST_WIDTH } from './card-list';
 import { Row } from './layout';
-import { ResultSlotsContext, type ListSlot } from './result-slots';
+import { EMPTY_LIST, ResultSlotsContext } from './result-slots';
 import { FittedScrollView } from './screen';
 import { useFieldReveal } from './use-field-reveal';
+import { useGradualItems } from './use-gradual-items';
 import { useResultReveal, type RevealedRun } from './use-result-reveal';
 import { TWO_PANE_MIN_WIDTH } from './use-window-layout';
 
 const THREE_PANE_MIN_WIDTH = 1140;
-/** In a wider row, a value is too far from its label. */
-const MAX_RESULT_WIDTH = 840;
+
 const MAX_ACTIONS_WIDTH = 480;
 
 interface ResultLayoutProps {
@@ -47,13 +47,13 @@ export function ResultLayout({
   isAboveTabBar,
   children,
 }: ResultLayoutProps): ReactElement {
-  const [list, setList] = useState<ListSlot<unknown> | null>(null);
+  const [list, setList] = useState(EMPTY_LIST);
   const [detail, setDetail] = useState<ReactNode>(null);
   const isWide = width >= TWO_PANE_MIN_WIDTH;
   const hasFormPane =
     form !== undefined && isWide && (detail === null || width >= THREE_PANE_MIN_WIDTH);
   const slots = useMemo(() => ({ setList, setDetail: isWide ? setDetail : null }), [isWide]);
-  const items = list?.items ?? [];
+  const items = useGradualItems(list.items);
 
   const listRef = useRef<FlashListRef<unknown>>(null);
   const viewportRef = useRef<ComponentRef<typeof View>>(null);
@@ -85,13 +85,10 @@ export function ResultLayout({
           style={styles.viewport}
           onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}
         >
-          <FlashList
+          <CardList
             ref={listRef}
-            data={items}
-            extraData={list}
-            keyExtractor={(item) => list?.getKey(item) ?? ''}
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
+            items={items}
+            keyExtractor={list.getKey}
             {...revealProps}
             onScroll={(event) => {
               scrollOffset.current = event.nativeEvent.contentOffset.y;
@@ -106,16 +103,10 @@ export function ResultLayout({
                 <ResultSlotsContext value={slots}>{children}</ResultSlotsContext>
               </View>
             }
-            renderItem={({ item, index }) => (
-              <View style={styles.column}>
-                <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
-                  {list?.renderItem(item)}
-                </CardSegment>
-              </View>
-            )}
+            renderRow={list.renderItem}
             ListFooterComponent={
               <View style={[styles.column, styles.footer, hasFormPane && styles.bottomInset]}>
-                {list?.footer}
+                {list.footer}
               </View>
             }
           />
@@ -146,7 +137,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
   column: {
     alignSelf: 'center',
     width: '100%',
-    maxWidth: MAX_RESULT_WIDTH,
+    maxWidth: MAX_LIST_WIDTH,
     paddingHorizontal: theme.space.lg,
   },
   header: { gap: theme.space.md, paddingTop: theme.space.sm, paddingBottom: theme.space.md },

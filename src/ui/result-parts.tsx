@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { Fragment, use, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { RowCard } from './card';
 import { Column } from './layout';
-import { ResultSlotsContext, type ListSlot } from './result-slots';
+import { EMPTY_LIST, ResultSlotsContext, type ListSlot } from './result-slots';
 import { Panel, Sheet } from './sheet';
 
 /** The root of a result made of cards. */
@@ -26,7 +26,7 @@ export function ResultList<Item>({
   const setList = use(ResultSlotsContext)?.setList;
   useLayoutEffect(() => {
     setList?.({ items, getKey, renderItem, footer });
-    return () => setList?.(null);
+    return () => setList?.(EMPTY_LIST);
   }, [setList, items, getKey, renderItem, footer]);
 
   if (setList) return header;

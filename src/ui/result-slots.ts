@@ -7,9 +7,11 @@ export interface ListSlot<Item> {
   footer?: ReactNode;
 }
 
+export const EMPTY_LIST: ListSlot<unknown> = { items: [], getKey: String, renderItem: () => null };
+
 /** Lets a result's view place content in the `ResultLayout` around it. */
 export interface ResultSlots {
-  setList: (list: ListSlot<unknown> | null) => void;
+  setList: (list: ListSlot<unknown>) => void;
   /** Null when there is no room for a side pane. */
   setDetail: ((detail: ReactNode) => void) | null;
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { IconButton } from './button';
@@ -6,7 +6,7 @@ import type { FieldProps } from './field';
 import { Icon } from './icon';
 
 /** Filters the list below it. `label` is also the placeholder. */
-export function SearchField({
+export const SearchField = memo(function SearchField({
   label,
   value,
   onChange,
@@ -35,7 +35,7 @@ export function SearchField({
       {value !== '' && <IconButton label="Clear search" icon="x" onPress={() => onChange('')} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create((theme) => ({
   field: {

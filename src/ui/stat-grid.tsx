@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { Tone } from '../text/tone';
@@ -16,32 +16,45 @@ export interface Stat {
   rating?: { tone: Tone; label: string };
 }
 
-function StatCell({ stat, columnCount }: { stat: Stat; columnCount: number }): ReactElement {
+interface StatCellProps extends Omit<Stat, 'rating'> {
+  ratingLabel?: string;
+  ratingTone?: Tone;
+  columnCount: number;
+}
+
+const StatCell = memo(function StatCell({
+  label,
+  value,
+  unit,
+  ratingLabel,
+  ratingTone,
+  columnCount,
+}: StatCellProps): ReactElement {
   const { copyText } = useValueActions();
-  const valueText = stat.unit === undefined ? stat.value : `${stat.value} ${stat.unit}`;
-  const ratingText = stat.rating ? `, ${stat.rating.label}` : '';
+  const valueText = unit === undefined ? value : `${value} ${unit}`;
+  const ratingText = ratingLabel !== undefined ? `, ${ratingLabel}` : '';
   return (
     <Touchable
-      label={`${stat.label}: ${valueText}${ratingText}`}
+      label={`${label}: ${valueText}${ratingText}`}
       accessibilityHint="Copies the value"
       onPress={() => copyText(valueText)}
       style={styles.cell(columnCount)}
     >
       <Text variant="caption" color="muted">
-        {stat.label}
+        {label}
       </Text>
       <Text variant="figure">
-        {stat.value}
-        {stat.unit !== undefined && <Text variant="label" color="muted">{` ${stat.unit}`}</Text>}
+        {value}
+        {unit !== undefined && <Text variant="label" color="muted">{` ${unit}`}</Text>}
       </Text>
-      {stat.rating && (
-        <Text variant="label" color={stat.rating.tone}>
-          {stat.rating.label}
+      {ratingLabel !== undefined && (
+        <Text variant="label" color={ratingTone}>
+          {ratingLabel}
         </Text>
       )}
     </Touchable>
   );
-}
+});
 
 /** A card of headline figures. Cells that do not fit their column wrap to the next line. */
 export function StatGrid({ stats }: { stats: Stat[] }): ReactElement {
@@ -50,8 +63,14 @@ export function StatGrid({ stats }: { stats: Stat[] }): ReactElement {
   return (
     <Card>
       <View style={styles.grid}>
-        {stats.map((stat) => (
-          <StatCell key={stat.label} stat={stat} columnCount={columnCount} />
+        {stats.map(({ rating, ...stat }) => (
+          <StatCell
+            key={stat.label}
+            {...stat}
+            ratingLabel={rating?.label}
+            ratingTone={rating?.tone}
+            columnCount={columnCount}
+          />
         ))}
       </View>
     </Card>

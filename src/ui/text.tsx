@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { ForegroundColor } from './palette';
@@ -28,7 +28,7 @@ export interface TextProps extends NativeTextProps {
   isCentered?: boolean;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   isCentered,
@@ -42,7 +42,7 @@ export function Text({
       style={[styles[variant], styles.base(color), isCentered && styles.centered, style]}
     />
   );
-}
+});
 
 /** A remark between cards. */
 export function Footnote({ children }: { children: string }): ReactElement {

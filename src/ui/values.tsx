@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { formatMs, MISSING_VALUE } from '../text/numbers';
@@ -62,7 +62,12 @@ interface ValueRowProps {
 }
 
 /** A label and its value, side by side or, when they do not fit, on two lines. */
-export function ValueRow({ label, value, kind = 'text', rating }: ValueRowProps): ReactElement {
+export const ValueRow = memo(function ValueRow({
+  label,
+  value,
+  kind = 'text',
+  rating,
+}: ValueRowProps): ReactElement {
   const content = (
     <>
       <Text color="muted">{label}</Text>
@@ -90,7 +95,7 @@ export function ValueRow({ label, value, kind = 'text', rating }: ValueRowProps)
       {content}
     </RowTouchable>
   );
-}
+});
 
 /** A measured delay with its rating. Null is a missing value. */
 export function LatencyRow({

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useState } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -6,7 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import type { ListedRun } from '../../stores/history-store';
 import { TOOLS } from '../../tools/registry';
 import { Button } from '../../ui/button';
-import { CardSegment } from '../../ui/card';
+import { CardList } from '../../ui/card-list';
 import { Chip } from '../../ui/chips';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { EmptyState } from '../../ui/empty-state';
@@ -30,6 +29,19 @@ export const HistoryList = observer(function HistoryList({ selectedId, onOpen }:
   const deleteRun = useCallback(
     (run: ListedRun) => void saveOrShowError(history.remove(run.id)),
     [history],
+  );
+
+  const renderRow = useCallback(
+    (run: ListedRun) => (
+      <HistoryRow
+        run={run}
+        nowMs={nowMs}
+        isSelected={run.id === selectedId}
+        onOpen={onOpen}
+        onDelete={deleteRun}
+      />
+    ),
+    [nowMs, selectedId, onOpen, deleteRun],
   );
 
   const usedTools = TOOLS.filter((tool) => history.runs.some((run) => run.tool === tool));
@@ -75,11 +87,9 @@ export const HistoryList = observer(function HistoryList({ selectedId, onOpen }:
 
   return (
     <>
-      <FlashList
-        data={runs}
+      <CardList
+        items={runs}
         keyExtractor={(run) => run.id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={header}
         ListEmptyComponent={
           <EmptyState
@@ -89,19 +99,7 @@ export const HistoryList = observer(function HistoryList({ selectedId, onOpen }:
           />
         }
         ListFooterComponent={<View style={styles.footer} />}
-        renderItem={({ item, index }) => (
-          <View style={styles.item}>
-            <CardSegment isFirst={index === 0} isLast={index === runs.length - 1}>
-              <HistoryRow
-                run={item}
-                nowMs={nowMs}
-                isSelected={item.id === selectedId}
-                onOpen={onOpen}
-                onDelete={deleteRun}
-              />
-            </CardSegment>
-          </View>
-        )}
+        renderRow={renderRow}
       />
       <ConfirmSheet
         isDestructive
@@ -124,6 +122,5 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: theme.space.lg,
     paddingVertical: theme.space.md,
   },
-  item: { paddingHorizontal: theme.space.lg },
   footer: { height: theme.space.lg },
 }));

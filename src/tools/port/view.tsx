@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { formatHostPort } from '../../net/host';
 import { countPorts, formatRanges } from '../../net/ports/port-ranges';
@@ -43,7 +43,11 @@ interface RowHeadingProps {
   state: PortState;
 }
 
-function RowHeading({ ports, caption, state }: RowHeadingProps): ReactElement {
+const RowHeading = memo(function RowHeading({
+  ports,
+  caption,
+  state,
+}: RowHeadingProps): ReactElement {
   return (
     <Row justify="space-between" isWrapping>
       <Row align="baseline" isWrapping>
@@ -55,7 +59,7 @@ function RowHeading({ ports, caption, state }: RowHeadingProps): ReactElement {
       <Badge label={STATES[state].label} tone={STATES[state].tone} />
     </Row>
   );
-}
+});
 
 function OpenPortItem({ row, host }: { row: OpenPortRow; host: string }): ReactElement {
   const { port, service, state, greeting } = row;
@@ -98,7 +102,7 @@ function RangeItem({
   );
 }
 
-function PortDetails({ ip }: { ip: string | null }): ReactElement {
+const PortDetails = memo(function PortDetails({ ip }: { ip: string | null }): ReactElement {
   return (
     <RowCard>
       <ValueRow label="Address" value={ip} kind="host" />
@@ -118,7 +122,7 @@ function PortDetails({ ip }: { ip: string | null }): ReactElement {
       </Disclosure>
     </RowCard>
   );
-}
+});
 
 function getRowKey(row: PortRow): string {
   return String(row.state === 'open' ? row.port : row.range[0]);

@@ -12,6 +12,7 @@ export const MAX_LABEL_BYTES = 63;
 const UTF8_DECODER = new TextDecoder('utf-8', { ignoreBOM: true });
 const UTF8_ENCODER = new TextEncoder();
 const ESCAPED_LABEL = /(?:\\[^]|[^.\\])+/g;
+const PLAIN_LABEL = /^[\w -]+$/;
 const LABEL_TOKEN = /\\(\d{3})|\\([^])|([^\\]+)/g;
 
 function escapeByte(byte: number): string {
@@ -44,6 +45,10 @@ export function decodeLabel(bytes: Uint8Array): string {
 }
 
 function encodeLabel(escapedLabel: string): number[] {
+  // A scan encodes thousands of names, nearly all of them plain, and TextEncoder is slow per call.
+  if (PLAIN_LABEL.test(escapedLabel))
+    return escapedLabel.split('').map((character) => character.charCodeAt(0));
+
   return [...escapedLabel.matchAll(LABEL_TOKEN)].flatMap(([, byte, escapedCharacter, text]) =>
     byte === undefined ? [...UTF8_ENCODER.encode(escapedCharacter ?? text)] : [Number(byte)],
   );

@@ -7,6 +7,8 @@ export default defineConfig({
   test: {
     root: `${import.meta.dirname}/../..`,
     include: ['test/lab/tests/*.test.ts'],
+    // These tests mostly wait for timeouts, so more can run at once than there are cores.
+    maxWorkers: 4,
     testTimeout: TIMEOUT_MS,
     hookTimeout: TIMEOUT_MS,
   },

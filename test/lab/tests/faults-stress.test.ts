@@ -26,7 +26,9 @@ async function runScript<Report>(
 ): Promise<Report> {
   const path = `test/lab/stress/${scriptName}.ts`;
   const command = createTypeScriptCommand(path, [JSON.stringify(valuesByTool)]);
-  return JSON.parse(await lab.execChecked('phone', command, { cwd: PROJECT_ROOT, env })) as Report;
+  // tsx starts a compiler thread at its first cache miss, which must come before the baseline count.
+  const options = { cwd: PROJECT_ROOT, env: { ...env, TSX_DISABLE_CACHE: '1' } };
+  return JSON.parse(await lab.execChecked('phone', command, options)) as Report;
 }
 
 /** 3,200 runs in one process, on a machine that may be fully loaded. */

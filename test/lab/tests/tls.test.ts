@@ -11,6 +11,7 @@ const WEB_IPS = Object.values(ADDRESSES.web);
 const VERDICTS_BY_OPENSSL_ERROR: Record<string, string> = {
   'certificate has expired': 'expired',
   'certificate is not yet valid': 'not-yet-valid',
+  'certificate is not yet valid or the system clock is incorrect': 'not-yet-valid',
   'self-signed certificate': 'self-signed',
   'hostname mismatch': 'mismatch',
   'unable to get local issuer certificate': 'untrusted',

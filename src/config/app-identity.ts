@@ -1,8 +1,6 @@
 // The one place for identifiers and addresses. app.config.ts loads this file in Node without a
 // bundler, so it must not import anything.
 
-export const APP_NAME = 'Network Analyzer Toolkit';
-
 /** The launcher label. Home screens truncate the full name. */
 export const APP_SHORT_NAME = 'Net Toolkit';
 

@@ -1,10 +1,8 @@
 // One import for each icon: the package's index would put all of them in the bundle.
 import Activity from 'lucide-react-native/icons/activity';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import BookUser from 'lucide-react-native/icons/book-user';
 import Calculator from 'lucide-react-native/icons/calculator';
 import Check from 'lucide-react-native/icons/check';
@@ -22,7 +20,6 @@ import Copy from 'lucide-react-native/icons/copy';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Download from 'lucide-react-native/icons/download';
 import EthernetPort from 'lucide-react-native/icons/ethernet-port';
-import ExternalLink from 'lucide-react-native/icons/external-link';
 import FileBraces from 'lucide-react-native/icons/file-braces';
 import FileText from 'lucide-react-native/icons/file-text';
 import Gauge from 'lucide-react-native/icons/gauge';
@@ -40,7 +37,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import Power from 'lucide-react-native/icons/power';
 import Radar from 'lucide-react-native/icons/radar';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Route from 'lucide-react-native/icons/route';
 import Search from 'lucide-react-native/icons/search';
 import Server from 'lucide-react-native/icons/server';
@@ -63,11 +59,9 @@ import X from 'lucide-react-native/icons/x';
 
 export const ICONS = {
   activity: Activity,
-  'arrow-down': ArrowDown,
   'arrow-left': ArrowLeft,
   'arrow-left-right': ArrowLeftRight,
   'arrow-right': ArrowRight,
-  'arrow-up': ArrowUp,
   'book-user': BookUser,
   calculator: Calculator,
   check: Check,
@@ -85,7 +79,6 @@ export const ICONS = {
   'door-open': DoorOpen,
   download: Download,
   'ethernet-port': EthernetPort,
-  'external-link': ExternalLink,
   'file-braces': FileBraces,
   'file-text': FileText,
   gauge: Gauge,
@@ -103,7 +96,6 @@ export const ICONS = {
   power: Power,
   radar: Radar,
   'refresh-cw': RefreshCw,
-  'rotate-ccw': RotateCcw,
   route: Route,
   search: Search,
   server: Server,

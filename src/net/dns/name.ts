@@ -63,11 +63,6 @@ export function splitName(name: string): string[] {
   return encodeLabels(name).map((bytes) => decodeUtf8(Uint8Array.from(bytes)));
 }
 
-/** The inverse of `splitName`. */
-export function joinLabels(labels: readonly string[]): string {
-  return labels.map(escapeLabel).join('.') || ROOT_NAME;
-}
-
 /** Returns the uncompressed wire form. Throws a RangeError for a name beyond RFC 1035's limits. */
 export function encodeName(name: string): number[] {
   const labels = encodeLabels(name);

@@ -1,5 +1,6 @@
 import { spawn, type ChildProcess, type StdioOptions } from 'node:child_process';
 import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
@@ -18,9 +19,18 @@ export function spawnExpo(
   environment: Record<string, string>,
   stdio: StdioOptions,
 ): ChildProcess {
-  return spawn(process.execPath, [EXPO_CLI_PATH, ...args], {
-    cwd: DEV_DIRECTORY,
-    env: { ...process.env, ...OFFLINE_ENVIRONMENT, EXPO_NO_TYPESCRIPT_SETUP: '1', ...environment },
-    stdio,
-  });
+  return spawn(
+    process.execPath,
+    [EXPO_CLI_PATH, ...args, `--max-workers=${availableParallelism()}`],
+    {
+      cwd: DEV_DIRECTORY,
+      env: {
+        ...process.env,
+        ...OFFLINE_ENVIRONMENT,
+        EXPO_NO_TYPESCRIPT_SETUP: '1',
+        ...environment,
+      },
+      stdio,
+    },
+  );
 }

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { RUN_STATUS_LABELS, type RunStatus } from '../../runs/run-status';
 import type { ListedRun } from '../../stores/history-store';
 import { formatAge } from '../../text/time';
@@ -32,8 +32,6 @@ export const HistoryRow = memo(function HistoryRow({
   onOpen,
   onDelete,
 }: HistoryRowProps) {
-  // The gesture costs more to mount than the row, so it follows at low priority.
-  const isSwipeReady = useDeferredValue(true, false);
   const { tool, target, status, summary } = run;
   const age = formatAge(run.startedAt, nowMs);
   const statusLabel = RUN_STATUS_LABELS[status];
@@ -60,7 +58,6 @@ export const HistoryRow = memo(function HistoryRow({
     </ListRow>
   );
 
-  if (!isSwipeReady) return renderRow(false);
   return (
     <SwipeToDelete
       rowId={run.id}

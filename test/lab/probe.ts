@@ -62,7 +62,11 @@ export function startProbe<Result = unknown>(
 ): RunningProbe<Result> {
   const assignments = Object.entries(values).map(([name, value]) => `${name}=${value}`);
   const args = [tool, ...(target === '' ? [] : [target]), ...assignments];
-  const command = createTypeScriptCommand('dev/commands/probe.ts', args);
+  // The tests' global setup makes the bundle. Benchmarks run the sources, as `npm run probe` does.
+  const bundlePath = process.env.PROBE_BUNDLE_PATH;
+  const command = bundlePath
+    ? [process.execPath, bundlePath, ...args]
+    : createTypeScriptCommand('dev/commands/probe.ts', args);
   const probe = lab.spawn('phone', command, { cwd: PROJECT_ROOT, ...options });
 
   async function waitForExit(): Promise<ProbeOutput<Result>> {

@@ -7,8 +7,9 @@ export default defineConfig({
   test: {
     root: `${import.meta.dirname}/../..`,
     include: ['test/lab/tests/*.test.ts'],
-    // These tests mostly wait for timeouts, so more can run at once than there are cores.
-    maxWorkers: 4,
+    globalSetup: 'test/lab/bundle-probe.ts',
+    // These tests often wait for timeouts, so three can share two cores.
+    maxWorkers: 3,
     testTimeout: TIMEOUT_MS,
     hookTimeout: TIMEOUT_MS,
   },

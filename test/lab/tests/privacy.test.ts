@@ -10,6 +10,8 @@ test(
   { timeout: TIMEOUT_MS },
   () =>
     withLab({ parts: [] }, async (lab) => {
+      // Chromium looks up an IPv6 route, after which the kernel would check on the router each minute.
+      await lab.execChecked('phone', 'sysctl -w net.ipv6.conf.wlan0.router_probe_interval=86400');
       const capture = await startCapture(lab, 'phone');
       const journey = createTypeScriptCommand('test/lab/journeys/visit-every-screen.ts');
       const { runPressedAtMs, requestedHosts } = JSON.parse(

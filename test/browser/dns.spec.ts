@@ -64,7 +64,7 @@ test('a second DNS look-up says what changed', async ({ app, resolver }) => {
 test('Reverse DNS shows whether each name points back', async ({ app, resolver }) => {
   await app.launch({ path: '/tool/rdns?target=192.0.2.25', resolvers: [resolver.address] });
 
-  await app.press('Run');
+  await app.pressRun();
 
   await expect(app.getButton(/^mail\.example\.org Points back/)).toBeVisible();
   await expect(app.getButton(/^example\.org Points elsewhere/)).toBeVisible();

@@ -65,7 +65,7 @@ test('a run that the app was killed in reads "Incomplete" and keeps its samples'
   app,
 }) => {
   await app.launch({ path: '/tool/ping?target=192.168.1.1', canned: ROUTER_NETWORK });
-  await app.press('Run');
+  await app.pressRun();
   await expect
     .poll(() => app.executeSql('SELECT result_json IS NOT NULL FROM history_entries'))
     .toEqual([[1]]);

@@ -6,7 +6,7 @@ const HOME_LAN = new URL('./networks/home-lan.ts', import.meta.url);
 
 async function scanHomeNetwork(app: AppDriver) {
   await app.launch({ path: '/tool/lan', canned: HOME_LAN, isPremium: true });
-  await app.press('Run');
+  await app.pressRun();
   await app.waitForStatus('Finished');
 }
 
@@ -68,7 +68,7 @@ test('a named device has its name in the copied result and at a new address', as
     hosts['192.168.1.5'] = hosts['192.168.1.24']!;
     hosts['192.168.1.24'] = {};
   });
-  await app.press('Run');
+  await app.pressRun();
 
   await expect(app.getButton('Kim’s desktop 192.168.1.5 Was 192.168.1.24 Moved')).toBeVisible();
   await expect(app.getButton('Unknown device 192.168.1.24 New')).toBeVisible();

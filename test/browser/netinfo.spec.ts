@@ -23,7 +23,7 @@ test('the SSID is on screen, but not in the database, shared text, widget store 
   const logEntries: Promise<unknown>[] = [];
   page.on('console', (message) => logEntries.push(...message.args().map((arg) => arg.jsonValue())));
   await app.launch(LAUNCH_OPTIONS);
-  await app.press('Run');
+  await app.pressRun();
   await app.waitForStatus('Finished');
   await expect(app.getText(SSID)).toBeVisible();
 
@@ -45,7 +45,7 @@ test('the SSID is on screen, but not in the database, shared text, widget store 
 
 test('a stored result does not show the current SSID', async ({ app }) => {
   await app.launch(LAUNCH_OPTIONS);
-  await app.press('Run');
+  await app.pressRun();
   await expect
     .poll(() => app.executeSql('SELECT status FROM history_entries'))
     .toEqual([['success']]);
@@ -59,7 +59,7 @@ test('a stored result does not show the current SSID', async ({ app }) => {
 
 test('Network info follows a change of network, also after a run', async ({ app }) => {
   await app.launch(LAUNCH_OPTIONS);
-  await app.press('Run');
+  await app.pressRun();
   await app.waitForStatus('Finished');
   await app.reviewScreen('netinfo');
 

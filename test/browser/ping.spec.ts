@@ -18,7 +18,7 @@ test('acceptance 4: a ping stopped after 30 s shows its chart and statistics, an
   });
   await app.getField('Host').fill('example.com');
 
-  await app.press('Run');
+  await app.pressRun();
   await app.waitForStatus('Running');
   await page.clock.runFor(RUN_DURATION_MS);
   await app.press('Stop');

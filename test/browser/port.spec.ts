@@ -25,7 +25,7 @@ test('lists open ports with their greetings, and the rest as ranges', async ({ a
     canned: { hosts: { '192.0.2.10': { tcp } } },
   });
 
-  await app.press('Run');
+  await app.pressRun();
 
   await expect(app.summary).toContainText('2 open ports out of 1,024 checked');
   await expect(app.getButton(/^Port 22, ssh, open, SSH-2.0-OpenSSH/)).toBeVisible();

@@ -13,7 +13,7 @@ test('Public IP shows the address, NAT and the family that it could not check', 
   const { port } = echoServer.address() as AddressInfo;
   await app.launch({ path: '/tool/publicip', apiUrl: `http://127.0.0.1:${port}` });
 
-  await app.press('Run');
+  await app.pressRun();
   await app.waitForStatus('Finished');
 
   await expect(app.summary).toHaveText('Your public address is 203.0.113.7, behind NAT');

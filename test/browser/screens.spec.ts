@@ -17,7 +17,7 @@ test('onboarding is accessible', async ({ app, page }) => {
 test('Home, History and Favourites are accessible', async ({ app }) => {
   await app.launch({ canned: {}, path: '/tool/subnet?target=192.168.1.10/24' });
   await app.press('Add to Favourites');
-  await app.press('Run');
+  await app.pressRun();
   await app.waitForStatus('Finished');
   await app.press('Back');
   await app.reviewScreen('home');
@@ -66,7 +66,7 @@ test('on a small phone, Run brings the result into view beside Stop', async ({ a
     canned: { hosts: { '192.168.1.1': { rttMs: 4 } } },
   });
 
-  await app.press('Run');
+  await app.pressRun();
 
   await expect(page.getByRole('img', { name: /^Chart of/ })).toBeInViewport({ ratio: 0.8 });
   await expect(app.summary).toBeInViewport({ ratio: 1 });
@@ -76,7 +76,7 @@ test('on a small phone, Run brings the result into view beside Stop', async ({ a
 
 test('a stored result can be deleted without a swipe', async ({ app }) => {
   await app.launch({ path: '/tool/subnet?target=10.0.0.0/8' });
-  await app.press('Run');
+  await app.pressRun();
   await app.waitForStatus('Finished');
   await app.press('Back');
   await app.openTab('History');

@@ -21,7 +21,7 @@ test('the speed test asks on mobile data, then shows its gauges and a chart', as
     isPremium: true,
   });
 
-  await app.press('Run');
+  await app.pressRun();
   await expect(app.getText('This test uses up to 100 MB')).toBeVisible();
   await app.press('Start test');
   await app.waitForStatus('Finished');

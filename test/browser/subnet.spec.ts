@@ -22,7 +22,7 @@ test('only Run adds to History, and it works offline', async ({ app }) => {
   await app.getField('Address and prefix').pressSequentially('2001:db8::/52');
   await app.getField('Split into (optional)').fill('54');
 
-  await app.press('Run');
+  await app.pressRun();
 
   await app.waitForStatus('Finished');
   expect(await app.executeSql('SELECT target FROM history_entries')).toEqual([['2001:db8::/52']]);

@@ -15,7 +15,7 @@ test('a link prefills a tool and never starts a run', async ({ app, page }) => {
 
 test('resizing in mid-run keeps the run', async ({ app, page }) => {
   await app.launch(PING_LAUNCH);
-  await app.press('Run');
+  await app.pressRun();
   await expect(app.summary).toContainText('4.0 ms');
 
   await page.setViewportSize({ width: 1180, height: 820 });
@@ -27,7 +27,7 @@ test('resizing in mid-run keeps the run', async ({ app, page }) => {
 
 test('losing the network ends a run as incomplete', async ({ app }) => {
   await app.launch(PING_LAUNCH);
-  await app.press('Run');
+  await app.pressRun();
   await expect(app.summary).toContainText('4.0 ms');
 
   await app.updateDevState({ connection: 'offline' });
@@ -41,7 +41,7 @@ test('a result that cannot be saved says so and can still be copied', async ({ a
   await app.launch({ path: '/tool/subnet?target=10.0.0.0/8' });
   await app.executeSql('PRAGMA query_only = ON');
 
-  await app.press('Run');
+  await app.pressRun();
   await expect(app.getText('This result could not be saved')).toBeVisible();
   await app.press('Copy result');
 
@@ -51,7 +51,7 @@ test('a result that cannot be saved says so and can still be copied', async ({ a
 test('the reason comes before the local network prompt', async ({ app }) => {
   await app.launch({ ...PING_LAUNCH, devState: { localNetworkPermission: 'undetermined' } });
 
-  await app.press('Run');
+  await app.pressRun();
   await expect(app.getText('See the devices on your network')).toBeVisible();
   expect(await app.executeSql('SELECT id FROM history_entries')).toEqual([]);
   await app.press('Continue');

@@ -14,7 +14,7 @@ test('shows each hop with its statistics while it keeps running', async ({ app, 
   });
   await page.getByRole('switch', { name: 'Keep running' }).click();
 
-  await app.press('Run');
+  await app.pressRun();
 
   await expect(app.summary).toContainText('Reached in 5 hops, 162 ms');
   await expect(app.getText('No reply')).toBeVisible();

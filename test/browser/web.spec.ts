@@ -19,7 +19,7 @@ test.describe('the daily TLS run', () => {
     );
     await app.openTool('TLS inspector');
     await app.getField('Host').fill('example.com');
-    await app.press('Run');
+    await app.pressRun();
     await app.waitForStatus('Finished');
   }
 
@@ -94,7 +94,7 @@ test.describe('against real servers', () => {
       trustedCertificates: [validServer.rootPem],
     });
 
-    await app.press('Run');
+    await app.pressRun();
 
     await expect(app.summary).toHaveText(/^200 OK in .+, after 1 redirect$/);
     await expect(app.getButton(/^Timing: Connect .+, TLS .+, First byte .+, Total/)).toHaveCount(2);
@@ -106,7 +106,7 @@ test.describe('against real servers', () => {
     app,
   }) => {
     await app.launch({ path: `/tool/http?target=${expiredServer.url}` });
-    await app.press('Run');
+    await app.pressRun();
     await app.press('Inspect the certificate');
     await app.getField('Port').press('Enter');
     await expect(app.summary).toHaveText(['Expired 3 days ago']);

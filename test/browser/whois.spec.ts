@@ -34,7 +34,7 @@ function openWhois(app: AppDriver, target: string) {
 test("shows the record of a subdomain's domain, with the raw text folded away", async ({ app }) => {
   await openWhois(app, 'www.example.co.uk');
 
-  await app.press('Run');
+  await app.pressRun();
 
   await expect(app.summary).toContainText(/example\.co\.uk is registered, expires in \d+ days/);
   await expect(app.getButton(/^Owner:? Redacted$/)).toBeVisible();
@@ -50,7 +50,7 @@ test('explains a private address, and looks up a public one', async ({ app }) =>
   await expect(app.getButton('Run')).toBeDisabled();
 
   await app.getField('Domain or IP address').fill('203.0.113.7');
-  await app.press('Run');
+  await app.pressRun();
 
   await expect(app.summary).toContainText('203.0.113.7 belongs to Example Transit B.V.');
 });
@@ -58,7 +58,7 @@ test('explains a private address, and looks up a public one', async ({ app }) =>
 test('shows "not registered" as a result', async ({ app }) => {
   await openWhois(app, 'example.com');
 
-  await app.press('Run');
+  await app.pressRun();
 
   await app.waitForStatus('Finished');
   await expect(app.summary).toContainText('example.com is not registered');

@@ -45,6 +45,8 @@ async function saveScreenshots(page: Page, pathPrefix: string) {
 }
 
 export async function reviewScreen(page: Page, name: string) {
+  // A modal has no dialog role while it fades in or out.
+  await expect(page.locator('[aria-modal]:not([role=dialog])')).toHaveCount(0);
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await page.evaluate(() => controls.dispatchMediaChanges());

@@ -62,11 +62,7 @@ export function startProbe<Result = unknown>(
 ): RunningProbe<Result> {
   const assignments = Object.entries(values).map(([name, value]) => `${name}=${value}`);
   const args = [tool, ...(target === '' ? [] : [target]), ...assignments];
-  // The tests' global setup makes the bundle. Benchmarks run the sources, as `npm run probe` does.
-  const bundlePath = process.env.PROBE_BUNDLE_PATH;
-  const command = bundlePath
-    ? [process.execPath, bundlePath, ...args]
-    : createTypeScriptCommand('dev/commands/probe.ts', args);
+  const command = createProbeCommand(args);
   const probe = lab.spawn('phone', command, { cwd: PROJECT_ROOT, ...options });
 
   async function waitForExit(): Promise<ProbeOutput<Result>> {
@@ -97,4 +93,12 @@ export function runProbe<Result = unknown>(
   ...args: Parameters<typeof startProbe>
 ): Promise<ProbeOutput<Result>> {
   return startProbe<Result>(...args).waitForExit();
+}
+
+/** The tests' global setup makes a bundle. Benchmarks run the sources, as `npm run probe` does. */
+export function createProbeCommand(args: string[]): string[] {
+  const bundlePath = process.env.PROBE_BUNDLE_PATH;
+  return bundlePath
+    ? [process.execPath, bundlePath, ...args]
+    : createTypeScriptCommand('dev/commands/probe.ts', args);
 }

@@ -3,7 +3,7 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import {
   addFirewallTable,
   ADDRESSES,
-  createTypeScriptCommand,
+  createProbeCommand,
   runProbe,
   setLinkDown,
   SSH_GREETING,
@@ -55,11 +55,7 @@ describe.concurrent('port scan', () => {
 
   it('skips and mislabels no port when descriptors run out', async () => {
     // 100 dropped ports need 100 sockets at once, and Node itself uses about 30 descriptors.
-    const probeCommand = createTypeScriptCommand('dev/commands/probe.ts', [
-      'port',
-      ADDRESSES.web.ipv4,
-      'ports=1-700',
-    ]);
+    const probeCommand = createProbeCommand(['port', ADDRESSES.web.ipv4, 'ports=1-700']);
     const output = await lab.execChecked('phone', ['prlimit', '--nofile=90', ...probeCommand]);
 
     const entry = JSON.parse(output.trim().split('\n').at(-1)!) as ProbeEntry<PortResult>;
